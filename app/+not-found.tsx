@@ -1,0 +1,5 @@
+import { Gone } from '@/ui/Gone'
+
+export default function UnknownAddress() {
+  return <Gone thing="page" />
+}

@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Tabletop Soundboard</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #1b1a18;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #80808066 transparent;
+      }
+      :focus-visible {
+        outline: 2px solid #bd863f;
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Tabletop Soundboard needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,23 @@
+// Builds the browser app into dist/web, and the local server that serves it into dist/desktop.mjs.
+import { build } from 'esbuild'
+import { ROOT, run, whenChanged } from './run.mjs'
+
+const CONFIG = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'scripts/build.mjs']
+const SOURCE = ['index.ts', 'app', 'src', 'assets', 'public', 'patches', 'package-lock.json']
+
+await build({
+  absWorkingDir: ROOT,
+  entryPoints: ['desktop/main.ts'],
+  outfile: 'dist/desktop.mjs',
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+})
+
+await whenChanged('dist/.built', [...CONFIG, ...SOURCE], () =>
+  run('npx expo export --platform web --output-dir dist/web', {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  }),
+)

@@ -1,0 +1,10 @@
+// Gathers drizzle-kit's SQL files into one JSON list, because Metro cannot import SQL.
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
+
+const folder = new URL('../src/db/migrations/', import.meta.url)
+const steps = readdirSync(folder)
+  .filter((name) => name.endsWith('.sql'))
+  .sort()
+  .map((name) => readFileSync(new URL(name, folder), 'utf8'))
+
+writeFileSync(new URL('steps.json', folder), `${JSON.stringify(steps, null, 2)}\n`)

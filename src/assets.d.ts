@@ -1,0 +1,5 @@
+// Metro turns an imported asset into a reference that expo-asset and Image can resolve.
+declare module '@assets/*' {
+  const asset: number
+  export default asset
+}

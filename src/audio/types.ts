@@ -1,0 +1,82 @@
+// What the rest of the app may ask of the audio graph.
+
+/** A time on the audio clock, which stands still while the engine is paused. */
+export type Seconds = number
+
+/** What the graph needs to know of a stored file. An `AudioFile` row is one. */
+export interface Clip {
+  id: string
+  localUri: string
+  codec: string
+  sampleRate: number
+  channels: number
+  durationMs: number
+  sizeBytes: number
+}
+
+export type FadeCurve = 'linear' | 'equalPower'
+
+export interface VoiceRequest {
+  clip: Clip
+  /** Linear. */
+  gain: number
+  loop: boolean
+  /** The id of its tile or playlist. `EffectsEngine` says which room each bus is in. */
+  bus: string
+  offsetMs?: number
+  fadeInMs?: number
+  /** A fade that finishes as the file ends by itself. A loop never ends so. */
+  fadeOutMs?: number
+  curve?: FadeCurve
+  /**
+   * Opens now and waits, then starts `overlapMs` before `voice` ends by itself and crossfades with
+   * it at equal power. With no overlap there is no gap. Stopping the waiting voice calls this off.
+   */
+  after?: { voice: Voice; overlapMs: number }
+  /** The sound has begun. Never called before `play` returns, nor for a voice stopped unheard. */
+  onStart?: () => void
+  /** Called once, last of all, and never before `play` or `stop` returns. */
+  onEnd?: (reason: VoiceEnd) => void
+}
+
+export type VoiceEnd = 'finished' | 'stopped' | 'missing' | 'unplayable'
+
+export interface Voice {
+  /** Glides to a linear gain, over a few ms by default. Fades carry on underneath. */
+  setGain(gain: number, overMs?: number): void
+  setLoop(loop: boolean): void
+  /** Fades out and ends; even 0 ramps for a few ms. A later, shorter stop takes over. */
+  stop(fadeMs: number, curve?: FadeCurve): void
+  /** Calls off a stop and fades back up from where it is. False if it is too late. */
+  revive(fadeMs: number): boolean
+  positionMs(): number
+}
+
+export interface RoomChoice {
+  effectId: string
+  /** 0 is dry and 100 is wet. */
+  mix: number
+}
+
+export interface EffectsEngine {
+  /** Moves a bus into a room, or out with null, over a 200 ms crossfade. */
+  setRoom(bus: string, room: RoomChoice | null): void
+  /** Fades what still rings in every room. */
+  cutTails(fadeMs: number): void
+}
+
+export interface SoundEngine {
+  readonly effects: EffectsEngine
+  now(): Seconds
+  /** Gets a clip ready so that `play` sounds at once. Cheap to repeat. */
+  preload(clip: Clip, loop: boolean): void
+  /** Drops whatever is held of a file that was deleted or relinked. */
+  forget(clipId: string): void
+  play(request: VoiceRequest): Voice
+  setMasterGain(gain: number): void
+  /** A timer on the audio clock, which runs with the screen locked. Returns its cancel. */
+  wakeAfter(ms: number, wake: () => void): () => void
+  /** Holds every voice where it is. */
+  pause(): Promise<void>
+  resume(): Promise<void>
+}

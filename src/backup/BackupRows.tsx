@@ -1,0 +1,4 @@
+// TODO(BACKUP)
+export function BackupRows() {
+  return null
+}

@@ -1,0 +1,2 @@
+// TODO(BACKUP)
+export function exportBoard(_boardId: string) {}

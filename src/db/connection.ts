@@ -1,0 +1,70 @@
+// The one SQLite connection. Every statement waits its turn, because overlapping transactions
+// fail and take unrelated writes down with them.
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite'
+import { migrate } from './migrate'
+
+export const DATABASE_NAME = 'soundboard.db'
+
+export type Orm = SqliteRemoteDatabase
+
+interface Connection {
+  sqlite: SQLiteDatabase
+  orm: Orm
+}
+
+let connection: Connection | undefined
+let queue: Promise<unknown> = Promise.resolve()
+
+async function execute(sqlite: SQLiteDatabase, source: string, params: SQLiteBindValue[]) {
+  const statement = await sqlite.prepareAsync(source)
+  try {
+    return await (await statement.executeForRawResultAsync(params)).getAllAsync()
+  } finally {
+    await statement.finalizeAsync()
+  }
+}
+
+export async function connect(): Promise<void> {
+  await queue
+  await connection?.sqlite.closeAsync()
+  connection = undefined
+  const sqlite = await openDatabaseAsync(DATABASE_NAME)
+  try {
+    await migrate(sqlite)
+    await sqlite.execAsync('PRAGMA foreign_keys = ON')
+  } catch (error) {
+    await sqlite.closeAsync()
+    throw error
+  }
+  const orm = drizzle(async (source, params: SQLiteBindValue[], method) => {
+    const rows = await execute(sqlite, source, params)
+    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] }
+  })
+  connection = { sqlite, orm }
+}
+
+/** Runs `work` with the database to itself. It must not call this again, or `save`. */
+export function inTurn<Result>(work: (orm: Orm) => PromiseLike<Result>): Promise<Result> {
+  const turn = queue.then(() => {
+    if (!connection) throw new Error('The database is not open.')
+    return work(connection.orm)
+  })
+  queue = turn.catch(() => undefined)
+  return turn
+}
+
+/** All of `work` is stored, or none of it. For use inside `inTurn`. */
+export async function atomically(work: () => Promise<void>): Promise<void> {
+  const sqlite = connection?.sqlite
+  if (!sqlite) throw new Error('The database is not open.')
+  await sqlite.execAsync('BEGIN')
+  try {
+    await work()
+    await sqlite.execAsync('COMMIT')
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and a second try would hide the cause.
+    if (await sqlite.isInTransactionAsync()) await sqlite.execAsync('ROLLBACK')
+    throw error
+  }
+}

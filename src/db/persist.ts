@@ -1,0 +1,50 @@
+// Reads the mirrored tables from SQLite, and writes changes to it.
+import { getTableColumns, inArray, sql } from 'drizzle-orm'
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
+import { inChunks } from '@/lib/lists'
+import type { Change } from './changes'
+import type { Orm } from './connection'
+import { TABLE_NAMES, TABLES, type Catalog } from './tables'
+
+/** Keeps a statement well under SQLite's 32,766 bound values. */
+export const ROWS_A_STATEMENT = 500
+
+type KeyedTable = SQLiteTable & { id: SQLiteColumn }
+
+export async function readCatalog(orm: Orm): Promise<Catalog> {
+  const entries = await Promise.all(
+    TABLE_NAMES.map(async (name) => {
+      const rows = await orm.select().from(TABLES[name])
+      return [name, new Map(rows.map((row) => [row.id, row]))] as const
+    }),
+  )
+  return Object.fromEntries(entries) as unknown as Catalog
+}
+
+/** An upsert, not REPLACE, which would delete the old row and cascade to its children. */
+const incomingValues = (table: KeyedTable) =>
+  Object.fromEntries(
+    Object.entries(getTableColumns(table))
+      .filter(([key]) => key !== 'id')
+      .map(([key]) => [key, sql`excluded.${sql.identifier(key)}`]),
+  )
+
+export async function writeChange(orm: Orm, change: Change): Promise<void> {
+  if (change.op === 'sql') {
+    await change.run(orm)
+    return
+  }
+  const table: KeyedTable = TABLES[change.table]
+  if (change.op === 'put') {
+    const upsert = { target: table.id, set: incomingValues(table) }
+    for (const rows of inChunks(change.rows, ROWS_A_STATEMENT)) {
+      await orm.insert(table).values(rows).onConflictDoUpdate(upsert)
+    }
+    return
+  }
+  for (const ids of inChunks(change.ids, ROWS_A_STATEMENT)) {
+    const chosen = inArray(table.id, ids)
+    if (change.op === 'drop') await orm.delete(table).where(chosen)
+    else await orm.update(table).set(change.values).where(chosen)
+  }
+}

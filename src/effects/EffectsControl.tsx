@@ -1,0 +1,4 @@
+// TODO(EFFECTS)
+export function EffectsControl(_props: { boardId: string }) {
+  return null
+}

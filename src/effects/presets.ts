@@ -1,0 +1,2 @@
+// TODO(EFFECTS)
+export const roomName = (effectId: string | null): string | null => effectId

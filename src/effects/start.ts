@@ -1,0 +1,3 @@
+// TODO(EFFECTS)
+/** Runs once, after the catalog has opened. */
+export function startEffects() {}

@@ -1,0 +1,3 @@
+// TODO(LIBRARY)
+/** Runs once, after the catalog has opened. */
+export function startLibrary() {}

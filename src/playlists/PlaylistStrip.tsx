@@ -1,0 +1,4 @@
+// TODO(PLAYLISTS)
+export function PlaylistStrip(_props: { boardId: string }) {
+  return null
+}

@@ -1,0 +1,3 @@
+// TODO(REMOTE)
+/** Runs once, after the catalog has opened. */
+export function startRemote() {}

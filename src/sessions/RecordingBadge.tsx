@@ -1,0 +1,4 @@
+// TODO(SESSIONS)
+export function RecordingBadge() {
+  return null
+}

@@ -1,0 +1,4 @@
+// TODO(SESSIONS)
+export function SessionControl(_props: { boardId: string }) {
+  return null
+}

@@ -1,0 +1,3 @@
+// TODO(SESSIONS)
+/** Runs once, after the catalog has opened. */
+export function startSessions() {}

@@ -1,0 +1,3 @@
+// TODO(SESSIONS)
+/** The user touched the screen or pressed a key. */
+export function noteTouch() {}

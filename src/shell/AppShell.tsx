@@ -1,0 +1,69 @@
+// The root of every screen: the stack, the dock and bars beneath it, and sheets and toasts above.
+import { Stack } from 'expo-router'
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
+import { View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { TrayHost } from '@/platform/tray'
+import { noteTouch } from '@/sessions/touch'
+import { PACE, useCalm } from '@/ui/motion'
+import { Notices } from '@/ui/notices'
+import { themed, usePaint } from '@/ui/paint'
+import { OpenTrays } from '@/ui/trays'
+import { Footing } from './Footing'
+import { launch, useLaunch } from './launch'
+import { LaunchTrouble } from './LaunchTrouble'
+
+void SplashScreen.preventAutoHideAsync()
+
+function Screens() {
+  const paint = usePaint()
+  const calm = useCalm()
+  const styles = useStyles()
+  return (
+    <View style={styles.fill} onPointerDown={noteTouch} onTouchStart={noteTouch}>
+      <View role="main" style={styles.fill}>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: calm ? 'fade' : 'fade_from_bottom',
+            animationDuration: PACE.slow,
+            // A swipe from anywhere would take the drags that belong to sliders.
+            fullScreenGestureEnabled: false,
+            contentStyle: { backgroundColor: paint.page },
+          }}
+        />
+      </View>
+      <Footing />
+    </View>
+  )
+}
+
+export function AppShell() {
+  const state = useLaunch()
+  const { isLight } = usePaint()
+  const styles = useStyles()
+
+  useEffect(() => {
+    // The shell mounts again after the error screen, with everything still running.
+    if (useLaunch.getState().step === 'opening') void launch().then(SplashScreen.hide)
+  }, [])
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style={isLight ? 'dark' : 'light'} />
+      <TrayHost>
+        {state.step === 'ready' && <Screens />}
+        {state.step === 'failed' && <LaunchTrouble error={state.error} retry={launch} />}
+        <OpenTrays />
+      </TrayHost>
+      <Notices />
+    </GestureHandlerRootView>
+  )
+}
+
+const useStyles = themed((paint) => ({
+  root: { flex: 1, backgroundColor: paint.page },
+  fill: { flex: 1, minHeight: 0 },
+}))

@@ -1,0 +1,42 @@
+// What stays under the thumb: the dock, and beneath it the tab bar or the board's own bar.
+import { usePathname } from 'expo-router'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useCatalog } from '@/db/catalog'
+import { EffectsControl } from '@/effects/EffectsControl'
+import { ServerControl } from '@/remote/ServerControl'
+import { RecordingBadge } from '@/sessions/RecordingBadge'
+import { SessionControl } from '@/sessions/SessionControl'
+import { themed } from '@/ui/paint'
+import { TabBar, TABS } from './TabBar'
+
+export function Footing() {
+  const path = usePathname()
+  const styles = useStyles()
+  const { bottom, left, right } = useSafeAreaInsets()
+  const boardId = useCatalog(({ boards }) => boards.get(path.replace('/board/', ''))?.id)
+  return (
+    <View
+      role="navigation"
+      style={[styles.footing, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={styles.column}>
+        {TABS.some((tab) => tab.path === path) && <TabBar current={path} />}
+        {boardId && (
+          <View style={styles.boardBar}>
+            <SessionControl boardId={boardId} />
+            <RecordingBadge />
+            <ServerControl />
+            <EffectsControl boardId={boardId} />
+          </View>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = themed((paint) => ({
+  footing: { borderTopWidth: 1, borderColor: paint.hairline, backgroundColor: paint.well },
+  column: { width: '100%', maxWidth: 760, alignSelf: 'center' },
+  boardBar: { flexDirection: 'row', alignItems: 'center' },
+}))

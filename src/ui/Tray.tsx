@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { TrayFrame } from '@/platform/tray'
+import { GlyphButton } from './Button'
+import { usePaint } from './paint'
+import { space } from './tokens'
+import { Txt } from './Txt'
+
+interface Props {
+  overline?: string
+  title: string
+  /** A fixed tall sheet with no padding, for a list that scrolls by itself. */
+  tall?: boolean
+  onClose: () => void
+  children: ReactNode
+}
+
+/** A bottom sheet, open for as long as it is mounted. On a phone it sees no context from above. */
+export function Tray({ overline, title, tall, onClose, children }: Props) {
+  return (
+    <TrayFrame label={title} colors={usePaint()} tall={tall} onClose={onClose}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          {!!overline && (
+            <Txt kind="overline" tone="gold" lines={1}>
+              {overline}
+            </Txt>
+          )}
+          <Txt kind="title" role="heading" aria-level={2} lines={3}>
+            {title}
+          </Txt>
+        </View>
+        <GlyphButton label="Close" glyph="close" tone="muted" onPress={onClose} />
+      </View>
+      <View style={tall ? styles.tall : styles.body}>{children}</View>
+    </TrayFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingBottom: space.md,
+  },
+  titles: { flex: 1, minWidth: 0 },
+  body: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  tall: { flex: 1, minHeight: 0 },
+})

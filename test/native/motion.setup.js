@@ -1,0 +1,9 @@
+require('react-native-gesture-handler/jestSetup')
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
+// expo-router's test kit swaps in a partial mock; the real library runs well under Jest.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'))
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}))
