@@ -1,0 +1,62 @@
+// Where each playlist stands. The track and time are stored; the shuffle history lasts until quit.
+import { adjust } from '@/db/catalog'
+import { tracksOf } from '@/db/select'
+import type { AudioFile, Catalog, Playlist, PlaylistTrack } from '@/db/tables'
+import { opening, placeAt, stepOn, type Lineup, type Place } from './order'
+
+export interface Bookmark {
+  place: Place
+  atMs: number
+  /** This play of the track has been counted, so going on from here is not another. */
+  counted: boolean
+}
+
+const kept = new Map<string, Bookmark>()
+
+/** Files that failed to play. They are passed over until the user next asks for something. */
+export const failedFiles = new Set<string>()
+
+const freshSeed = () => Math.floor(Math.random() * 2 ** 32)
+
+export const topOf = (place: Place | null): Bookmark | null =>
+  place && { place, atMs: 0, counted: false }
+
+export function fileOfTrack(catalog: Catalog, trackId: string | null): AudioFile | undefined {
+  const track = trackId === null ? undefined : catalog.tracks.get(trackId)
+  return track && catalog.audioFiles.get(track.audioFileId)
+}
+
+const canPlay = (catalog: Catalog, { audioFileId }: PlaylistTrack) =>
+  catalog.audioFiles.get(audioFileId)?.missing === false && !failedFiles.has(audioFileId)
+
+export const lineupOf = (catalog: Catalog, { id, shuffle, repeat }: Playlist): Lineup => ({
+  shuffle,
+  repeat,
+  tracks: tracksOf(catalog, id).filter((track) => canPlay(catalog, track)),
+})
+
+/** Where a playlist that is not playing would start, or null if nothing in it can play. */
+export function bookmarkOf(catalog: Catalog, playlist: Playlist): Bookmark | null {
+  const { id, currentTrackId, resumeAtMs } = playlist
+  const latest = kept.get(id)
+  const known = latest?.place.track.id === currentTrackId ? latest : undefined
+  const track = currentTrackId === null ? undefined : catalog.tracks.get(currentTrackId)
+  const stored = track?.playlistId === id ? placeAt(track, freshSeed()) : undefined
+  const place = stored ? { ...(known?.place ?? stored), track: stored.track } : known?.place
+
+  if (track && place && canPlay(catalog, track)) {
+    return { place, atMs: resumeAtMs, counted: known?.counted ?? resumeAtMs > 0 }
+  }
+  const lineup = lineupOf(catalog, playlist)
+  return topOf((place && stepOn(lineup, place)) ?? opening(lineup, freshSeed()))
+}
+
+/** Null sends the playlist back to its beginning. */
+export function keepBookmark(playlistId: string, bookmark: Bookmark | null) {
+  if (bookmark) kept.set(playlistId, bookmark)
+  else kept.delete(playlistId)
+  adjust('playlists', playlistId, {
+    currentTrackId: bookmark?.place.track.id ?? null,
+    resumeAtMs: Math.round(bookmark?.atMs ?? 0),
+  })
+}

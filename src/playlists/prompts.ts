@@ -1,0 +1,116 @@
+// The questions, menus and Undo toasts around edits of a playlist.
+import { randomUUID } from 'expo-crypto'
+import { router } from 'expo-router'
+import { readRows, save } from '@/db/catalog'
+import { drop, put } from '@/db/changes'
+import { NAME_LIMITS } from '@/db/defaults'
+import { playlistsOf, tracksOf } from '@/db/select'
+import type { Playlist, PlaylistTrack } from '@/db/tables'
+import { addToPlaylist } from '@/library/adding'
+import { filesFreedBy, freedText, releaseFiles } from '@/library/release'
+import { countText } from '@/lib/wording'
+import { askName, confirmLoss, showMenu } from '@/ui/ask'
+import { notify } from '@/ui/notices'
+import { leaveFor } from '@/ui/Page'
+import {
+  copyPlaylist,
+  dropTrack,
+  movePlaylist,
+  orderLike,
+  renamePlaylist,
+  restoreTrack,
+  sortTracks,
+  TRACK_ORDERS,
+  type TrackOrder,
+} from './edits'
+import { newPlaylist } from './rows'
+
+export const openPlaylist = (playlistId: string) => router.navigate(`/playlist/${playlistId}`)
+
+export const askNewPlaylist = (boardId: string) =>
+  askName({
+    title: 'New playlist',
+    action: 'Create',
+    placeholder: 'Tavern, Combat, Travel…',
+    limit: NAME_LIMITS.playlist,
+    async submit(name) {
+      const playlist = newPlaylist(readRows(), boardId, name)
+      const stored = await save([put('playlists', [playlist])])
+      if (stored) openPlaylist(playlist.id)
+      return stored
+    },
+  })
+
+const askRename = ({ id, name }: Playlist) =>
+  askName({
+    title: 'Rename playlist',
+    action: 'Save',
+    initial: name,
+    limit: NAME_LIMITS.playlist,
+    submit: (typed) => renamePlaylist(id, typed),
+  })
+
+async function duplicate({ id, name }: Playlist) {
+  const copyId = randomUUID()
+  if (!(await copyPlaylist(id, copyId))) return
+  notify(`Duplicated “${name}”`, {
+    label: 'Open',
+    run: () => router.replace(`/playlist/${copyId}`),
+  })
+}
+
+async function askDelete({ id, name, boardId }: Playlist) {
+  const tracks = tracksOf(readRows(), id)
+  const freed = filesFreedBy(readRows(), { trackIds: tracks.map((track) => track.id) })
+  const message = `It holds ${countText(tracks.length, 'track')}. ${freedText(freed)}`.trim()
+  if (!(await confirmLoss(`Delete “${name}”?`, message))) return
+  leaveFor(`/board/${boardId}`)
+  if (await save([drop('playlists', id)])) await releaseFiles(freed.map((file) => file.id))
+}
+
+/** Its file is let go only once Undo has lapsed. */
+export async function removeTrack(track: PlaylistTrack, name: string) {
+  const index = tracksOf(readRows(), track.playlistId).findIndex(({ id }) => id === track.id)
+  const freed = filesFreedBy(readRows(), { trackIds: [track.id] })
+  if (!(await dropTrack(track.id))) return
+  notify(
+    freed.length > 0 ? `Removed “${name}” and the app’s copy of its file` : `Removed “${name}”`,
+    { label: 'Undo', run: () => restoreTrack(track, index) },
+    () => void releaseFiles([track.audioFileId]),
+  )
+}
+
+export function showSortMenu({ id, name }: Playlist) {
+  const sortBy = (order: TrackOrder) => async () => {
+    const before = orderLike(tracksOf(readRows(), id))
+    if (!(await sortTracks(id, order))) return
+    notify('Tracks sorted', { label: 'Undo', run: () => sortTracks(id, before) })
+  }
+  showMenu({ overline: name, title: 'Sort tracks' }, [
+    { label: 'By name', glyph: 'sort-by-alpha', run: sortBy(TRACK_ORDERS.name) },
+    {
+      label: 'By file name',
+      detail: 'Follows an album’s track numbers',
+      glyph: 'format-list-numbered',
+      run: sortBy(TRACK_ORDERS.fileName),
+    },
+    { label: 'Shortest first', glyph: 'schedule', run: sortBy(TRACK_ORDERS.length) },
+    { label: 'Reverse the order', glyph: 'swap-vert', run: sortBy(TRACK_ORDERS.reverse) },
+  ])
+}
+
+export function showPlaylistMenu(playlist: Playlist) {
+  const { id, name, boardId } = playlist
+  const isFirst = playlistsOf(readRows(), boardId)[0]?.id === id
+  const moveFirst = async () => {
+    if (await movePlaylist(id, 0)) notify(`“${name}” is now first on its board`)
+  }
+  showMenu({ overline: 'Playlist', title: name }, [
+    { label: 'Add from Library', glyph: 'library-music', run: () => addToPlaylist(id, 'library') },
+    { label: 'Add a folder', glyph: 'folder-open', run: () => addToPlaylist(id, 'folder') },
+    { label: 'Rename', glyph: 'edit', run: () => askRename(playlist) },
+    { label: 'Duplicate', glyph: 'content-copy', run: () => duplicate(playlist) },
+    !isFirst && { label: 'Move to the front', glyph: 'first-page', run: moveFirst },
+    { label: 'Delete', glyph: 'delete-outline', danger: true, run: () => askDelete(playlist) },
+  ])
+}
