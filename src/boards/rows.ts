@@ -7,10 +7,13 @@ import type { Catalog, Soundboard, SoundPlayer, SoundType } from '@/db/tables'
 import { TYPE_COLORS } from '@/lib/colors'
 import { foldCase } from '@/lib/names'
 
+export const sortOrderAfter = (siblings: readonly { sortOrder: number }[]) =>
+  (siblings.at(-1)?.sortOrder ?? -1) + 1
+
 export const newBoard = (catalog: Catalog, name: string): Soundboard => ({
   id: randomUUID(),
   name,
-  sortOrder: (boardsOf(catalog).at(-1)?.sortOrder ?? -1) + 1,
+  sortOrder: sortOrderAfter(boardsOf(catalog)),
   createdAt: Date.now(),
   lastUsedAt: null,
   boardEffectId: null,

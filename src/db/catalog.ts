@@ -1,7 +1,7 @@
 // What the user has stored, mirrored in memory so that screens and taps never wait for SQLite.
 import { create } from 'zustand'
 import { createSignal } from '@/lib/signal'
-import { patch, put, type Change, type Values } from './changes'
+import { patch, put, type Change, type Patch, type Values } from './changes'
 import { atomically, connect, inTurn } from './connection'
 import { DEFAULT_PREFERENCES } from './defaults'
 import { withChanges } from './mirror'
@@ -74,11 +74,16 @@ async function flush() {
  * Shows new values at once and stores them behind, for sliders and switches. A burst becomes one
  * write; if that fails, the user is told and the stored values come back.
  */
-export function adjust<T extends TableName>(table: T, id: string, values: Values<T>): void {
-  const key = [table, id, ...Object.keys(values)].join(' ')
-  const change = patch(table, id, values)
-  unsaved.delete(key)
-  unsaved.set(key, change)
-  useCatalog.setState(withChanges(readRows(), [change]), true)
+export const adjust = <T extends TableName>(table: T, id: string, values: Values<T>) =>
+  adjustAll([patch(table, id, values)])
+
+/** Several adjustments that show as one. */
+export function adjustAll(patches: readonly Patch[]): void {
+  for (const change of patches) {
+    const key = [change.table, ...change.ids, ...Object.keys(change.values)].join(' ')
+    unsaved.delete(key)
+    unsaved.set(key, change)
+  }
+  useCatalog.setState(withChanges(readRows(), patches), true)
   if (!flushWaiting) void flush()
 }

@@ -7,9 +7,16 @@ export interface AnyRow {
   [column: string]: unknown
 }
 
+export interface Patch {
+  op: 'patch'
+  table: TableName
+  ids: readonly string[]
+  values: Partial<AnyRow>
+}
+
 export type Change =
   | { op: 'put'; table: TableName; rows: readonly AnyRow[] }
-  | { op: 'patch'; table: TableName; ids: readonly string[]; values: Partial<AnyRow> }
+  | Patch
   | { op: 'drop'; table: TableName; ids: readonly string[] }
   | { op: 'sql'; run: (orm: Orm) => PromiseLike<unknown> }
 
@@ -28,7 +35,7 @@ export const patch = <T extends TableName>(
   table: T,
   ids: string | readonly string[],
   values: Values<T>,
-): Change => ({ op: 'patch', table, ids: listed(ids), values })
+): Patch => ({ op: 'patch', table, ids: listed(ids), values })
 
 /** Deletes rows, and whatever the schema's cascades take with them. */
 export const drop = (table: TableName, ids: string | readonly string[]): Change => ({

@@ -9,7 +9,7 @@ import { useLive } from './live'
 import { playTile, stopTiles } from './tiles'
 import { setHeld } from './voices'
 
-const STOP_ALL_FADE_MS = 500
+export const STOP_ALL_FADE_MS = 500
 
 /** Everything fades. Pressed again during that fade, or with only fades left, it cuts. */
 function stopAll() {

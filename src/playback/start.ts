@@ -1,17 +1,26 @@
 import { soundEngine } from '@/audio/engine'
 import { readRows, useCatalog } from '@/db/catalog'
 import { preferencesOf } from '@/db/select'
+import { listenForKeys } from '@/platform/keys'
 import { followPlaylistEdits } from '@/playlists/deck'
 import { notifyProblem } from '@/ui/notices'
 import { gainOf } from './levels'
 import { playRefused } from './live'
+import { send } from './send'
 import { followTileEdits } from './tiles'
+
+const STOP_ALL_KEY = 's'
 
 /** Makes what sounds follow what is stored, from now on. */
 export function startPlayback() {
   const applyMaster = () =>
     soundEngine().setMasterGain(gainOf(preferencesOf(readRows()).masterVolume))
   applyMaster()
+  listenForKeys((key) => {
+    const stops = key.toLowerCase() === STOP_ALL_KEY
+    if (stops) send({ t: 'stop' })
+    return stops
+  })
   playRefused.listen(notifyProblem)
   useCatalog.subscribe((catalog, before) => {
     if (catalog.settings !== before.settings) applyMaster()

@@ -4,6 +4,8 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCatalog } from '@/db/catalog'
 import { EffectsControl } from '@/effects/EffectsControl'
+import { Dock } from '@/playback/Dock'
+import { useLive } from '@/playback/live'
 import { ServerControl } from '@/remote/ServerControl'
 import { RecordingBadge } from '@/sessions/RecordingBadge'
 import { SessionControl } from '@/sessions/SessionControl'
@@ -15,13 +17,25 @@ export function Footing() {
   const styles = useStyles()
   const { bottom, left, right } = useSafeAreaInsets()
   const boardId = useCatalog(({ boards }) => boards.get(path.replace('/board/', ''))?.id)
+  const onTab = TABS.some((tab) => tab.path === path)
+  const live = useLive(({ tiles, playlist, held }) => tiles.size > 0 || playlist !== null || held)
+  const recording = useCatalog(({ sessions }) =>
+    [...sessions.values()].some(({ state }) => state === 'recording'),
+  )
+  const docked = !!boardId || live || recording
   return (
     <View
       role="navigation"
-      style={[styles.footing, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+      style={[
+        (docked || onTab) && styles.footing,
+        { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+      ]}
     >
       <View style={styles.column}>
-        {TABS.some((tab) => tab.path === path) && <TabBar current={path} />}
+        {docked && (
+          <Dock transport={!path.startsWith('/playlist/')}>{!boardId && <RecordingBadge />}</Dock>
+        )}
+        {onTab && <TabBar current={path} />}
         {boardId && (
           <View style={styles.boardBar}>
             <SessionControl boardId={boardId} />

@@ -1,0 +1,1 @@
+export { PlayerEditor as default } from '@/boards/PlayerEditor'

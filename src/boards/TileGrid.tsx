@@ -1,0 +1,28 @@
+import { within } from '@/lib/numbers'
+import { DragGrid, type RenderCell } from '@/ui/DragGrid'
+import { space, THUMB } from '@/ui/tokens'
+import { useTextScale } from '@/ui/width'
+
+const LEAST_TILE_WIDTH = 170
+
+interface Props {
+  ids: readonly string[]
+  width: number
+  /** Renders a `Tile`. Keep it stable. */
+  renderCell: RenderCell
+  onMove?: (playerId: string, toIndex: number) => unknown
+}
+
+/** Tiles in as many columns as fit, with everything above their sliders a handle for dragging. */
+export function TileGrid(props: Props) {
+  const faceHeight = Math.ceil(38 + 52 * useTextScale())
+  return (
+    <DragGrid
+      {...props}
+      columns={within(Math.floor((props.width - space.lg) / LEAST_TILE_WIDTH), 2, 6)}
+      gap={10}
+      cellHeight={faceHeight + THUMB}
+      gripHeight={faceHeight}
+    />
+  )
+}

@@ -1,0 +1,40 @@
+// The parts of a tile that move while it plays.
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { clockText } from '@/lib/wording'
+import { MovingView, slideOut } from '@/platform/moving'
+import { useTick } from '@/ui/useTick'
+
+interface Props {
+  durationMs: number
+  paused: boolean
+  readPositionMs: () => number
+}
+
+/** Dims the waveform, and slides off it as the sound plays. Key it to restart it. */
+export function Veil(props: Props & { loop: boolean; color: string }) {
+  const [startMs] = useState(props.readPositionMs)
+  return (
+    <MovingView
+      style={[
+        styles.veil,
+        slideOut,
+        {
+          backgroundColor: props.color,
+          animationDuration: `${props.durationMs}ms`,
+          animationDelay: `${-startMs}ms`,
+          animationTimingFunction: 'linear',
+          animationFillMode: 'both',
+          animationIterationCount: props.loop ? 'infinite' : 1,
+          animationPlayState: props.paused ? 'paused' : 'running',
+        },
+      ]}
+    />
+  )
+}
+
+export function TimeLeft({ durationMs, paused, readPositionMs }: Props) {
+  return `−${clockText(durationMs - useTick(readPositionMs, 1000, !paused))}`
+}
+
+const styles = StyleSheet.create({ veil: { ...StyleSheet.absoluteFill, opacity: 0.62 } })
