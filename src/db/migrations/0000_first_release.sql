@@ -73,6 +73,11 @@ CREATE TABLE `audio_files` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `audio_files_hash_unique` ON `audio_files` (`hash`);--> statement-breakpoint
+CREATE TABLE `pending_imports` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`path` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `playlists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`boardId` text NOT NULL,

@@ -1,4 +1,4 @@
-import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { flag, id, whole, words } from './columns'
 
 export const audioFiles = sqliteTable('audio_files', {
@@ -22,7 +22,13 @@ export const audioFiles = sqliteTable('audio_files', {
   /** RMS level and sample peak in dBFS; null until measured. */
   levelDb: real(),
   peakDb: real(),
-  /** One base-36 digit a bar, 0 for silence and z for the tallest; null until measured. */
+  /** A base-36 digit a bar, z the tallest; null until measured, and empty if it cannot be. */
   waveform: text(),
   addedAt: whole(),
+})
+
+/** The files that a running import has yet to store. Any found at launch were cut off by a kill. */
+export const pendingImports = sqliteTable('pending_imports', {
+  position: integer().primaryKey(),
+  path: words(),
 })
