@@ -7,3 +7,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }))
+
+// Reanimated's frame loop never ends. At the mock's pace it spins a core and keeps Jest alive.
+require('react-native-worklets')
+globalThis.requestAnimationFrame = (onFrame) =>
+  setTimeout(() => onFrame(performance.now()), 16).unref()
+globalThis.cancelAnimationFrame = (frame) => clearTimeout(frame)
