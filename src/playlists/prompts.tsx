@@ -1,13 +1,15 @@
 // The questions, menus and Undo toasts around edits of a playlist.
 import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
+import { Swatch } from '@/boards/Swatch'
 import { readRows, save } from '@/db/catalog'
-import { drop, put } from '@/db/changes'
+import { drop, patch, put } from '@/db/changes'
 import { NAME_LIMITS } from '@/db/defaults'
-import { playlistsOf, tracksOf } from '@/db/select'
+import { playlistsOf, tracksOf, typeOf, typesOf } from '@/db/select'
 import type { Playlist, PlaylistTrack } from '@/db/tables'
 import { addToPlaylist } from '@/library/adding'
 import { filesFreedBy, freedText, releaseFiles } from '@/library/release'
+import { UNTYPED } from '@/lib/colors'
 import { countText } from '@/lib/wording'
 import { askName, confirmLoss, showMenu } from '@/ui/ask'
 import { notify } from '@/ui/notices'
@@ -99,6 +101,19 @@ export function showSortMenu({ id, name }: Playlist) {
   ])
 }
 
+function showTypeMenu({ id, name, boardId, typeId }: Playlist) {
+  const types = [...typesOf(readRows(), boardId), { ...UNTYPED, id: null }]
+  showMenu(
+    { overline: name, title: 'Sound type' },
+    types.map((type) => ({
+      label: type.name,
+      detail: type.id === typeId ? 'Its type now' : undefined,
+      lead: <Swatch color={type.color} />,
+      run: () => save([patch('playlists', id, { typeId: type.id })]),
+    })),
+  )
+}
+
 export function showPlaylistMenu(playlist: Playlist) {
   const { id, name, boardId } = playlist
   const isFirst = playlistsOf(readRows(), boardId)[0]?.id === id
@@ -108,6 +123,12 @@ export function showPlaylistMenu(playlist: Playlist) {
   showMenu({ overline: 'Playlist', title: name }, [
     { label: 'Add from Library', glyph: 'library-music', run: () => addToPlaylist(id, 'library') },
     { label: 'Add a folder', glyph: 'folder-open', run: () => addToPlaylist(id, 'folder') },
+    {
+      label: 'Sound type',
+      detail: (typeOf(readRows(), playlist) ?? UNTYPED).name,
+      glyph: 'label-outline',
+      run: () => showTypeMenu(playlist),
+    },
     { label: 'Rename', glyph: 'edit', run: () => askRename(playlist) },
     { label: 'Duplicate', glyph: 'content-copy', run: () => duplicate(playlist) },
     !isFirst && { label: 'Move to the front', glyph: 'first-page', run: moveFirst },
