@@ -106,6 +106,13 @@ CREATE TABLE `tracks` (
 --> statement-breakpoint
 CREATE INDEX `tracks_playlist` ON `tracks` (`playlistId`);--> statement-breakpoint
 CREATE INDEX `tracks_file` ON `tracks` (`audioFileId`);--> statement-breakpoint
+CREATE TABLE `board_tallies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`stamp` text NOT NULL,
+	`sums` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `boards`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `play_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`sessionId` text NOT NULL,
@@ -121,6 +128,13 @@ CREATE TABLE `play_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `play_events_session` ON `play_events` (`sessionId`,`sequence`);--> statement-breakpoint
+CREATE TABLE `session_tallies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`stamp` text NOT NULL,
+	`sums` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`boardId` text NOT NULL,
@@ -131,9 +145,11 @@ CREATE TABLE `sessions` (
 	`utcOffsetMinutes` integer NOT NULL,
 	`endedAt` integer,
 	`lastAliveAt` integer NOT NULL,
+	`lastTouchAt` integer,
 	`state` text NOT NULL,
 	`playCount` integer NOT NULL,
 	`finish` text NOT NULL,
+	`cardNames` text,
 	FOREIGN KEY (`boardId`) REFERENCES `boards`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
