@@ -7,6 +7,7 @@ const project = (platform, options) => ({
   cacheDirectory: '<rootDir>/.cache/jest',
   setupFiles: ['<rootDir>/test/native/index.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@(assets|test)/(.*)$': '<rootDir>/$1/$2' },
+  transform: { '\\.ogg$': 'jest-expo/src/preset/assetFileTransformer.js' },
   testMatch: ['**/*.test.ts?(x)'],
   ...options,
 })

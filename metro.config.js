@@ -3,8 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
 
-// expo-sqlite's browser build loads SQLite as WebAssembly.
-config.resolver.assetExts.push('wasm')
+// expo-sqlite's browser build loads SQLite as WebAssembly; the sample sounds are Ogg.
+config.resolver.assetExts.push('wasm', 'ogg')
 
 // A module runs when first used, so launch pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({

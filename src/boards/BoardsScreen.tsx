@@ -3,24 +3,26 @@ import { isThisYear } from 'date-fns/isThisYear'
 import { isToday } from 'date-fns/isToday'
 import { isYesterday } from 'date-fns/isYesterday'
 import { router } from 'expo-router'
-import { memo } from 'react'
+import { memo, useState } from 'react'
 import { View } from 'react-native'
 import { readRows, useCatalog } from '@/db/catalog'
 import { boardsOf, playersOf, playlistsOf } from '@/db/select'
 import type { Soundboard } from '@/db/tables'
-import { countText } from '@/lib/wording'
+import { causeText, countText } from '@/lib/wording'
 import { useLive } from '@/playback/live'
 import { Artwork, hueFor } from '@/ui/Artwork'
 import { showMenu } from '@/ui/ask'
 import { Blank } from '@/ui/Blank'
 import { Button, GlyphButton } from '@/ui/Button'
 import { Glyph } from '@/ui/Glyph'
+import { notifyProblem } from '@/ui/notices'
 import { Page, PageScroll } from '@/ui/Page'
 import { themed, usePaint } from '@/ui/paint'
 import { Press } from '@/ui/Press'
 import { corner, space } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
 import { askForNewBoard, boardMenuEntries } from './boardActions'
+import { addSampleBoard } from './sampleBoard'
 
 function lastUsedText(at: number | null) {
   if (at === null) return 'Not used yet'
@@ -81,6 +83,21 @@ const BoardCard = memo(function BoardCard({ board }: { board: Soundboard }) {
   )
 })
 
+function SampleButton() {
+  const [busy, setBusy] = useState(false)
+  const open = () => {
+    setBusy(true)
+    addSampleBoard().then(
+      (id) => router.push(`/board/${id}`),
+      (error) => {
+        setBusy(false)
+        notifyProblem(`The sample board could not be added: ${causeText(error)}`)
+      },
+    )
+  }
+  return <Button label="Try a sample board" glyph="play-arrow" busy={busy} onPress={open} />
+}
+
 export function BoardsScreen() {
   const boards = useCatalog(boardsOf)
   const styles = useStyles()
@@ -108,6 +125,7 @@ export function BoardsScreen() {
           message="A soundboard holds one campaign’s effects, loops and playlists, made from your own audio. Nothing leaves this device."
         >
           <Button kind="main" label="Create your first soundboard" onPress={askForNewBoard} />
+          <SampleButton />
         </Blank>
       ) : (
         <PageScroll>
