@@ -148,8 +148,8 @@ const useStyles = themed((paint) => ({
     pointerEvents: 'none',
   },
   bar: {
-    height: 14,
-    borderRadius: 7,
+    height: 22,
+    borderRadius: 11,
     overflow: 'hidden',
     backgroundColor: paint.fillStrong,
     pointerEvents: 'none',
