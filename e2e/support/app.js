@@ -43,3 +43,15 @@ export async function addFiles(page, files) {
   await button(page, 'Import').click()
   await button(page, 'Done').click({ timeout: 60_000 })
 }
+
+/** The element that carries a tile's border. */
+export const tileBorder = (page, name) => button(page, `Play ${name}`).locator('..')
+
+/** The names of the mounted tiles, in the order they lie on screen. */
+export const tileOrder = (page) =>
+  page.getByRole('slider', { name: /(?<!^Master) volume$/ }).evaluateAll((sliders) =>
+    sliders
+      .map((each) => ({ name: each.ariaLabel.slice(0, -7), box: each.getBoundingClientRect() }))
+      .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
+      .map(({ name }) => name),
+  )

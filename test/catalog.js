@@ -1,0 +1,19 @@
+// Makes a world (see world.js) the database that the app opens.
+import { mkdtempSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { openCatalog } from '@/db/catalog'
+import { sqliteDouble } from './native/sqlite'
+
+export { createWorld } from './world'
+
+export function installWorld(world) {
+  sqliteDouble.path = join(mkdtempSync(join(tmpdir(), 'soundboard-')), 'soundboard.db')
+  writeFileSync(sqliteDouble.path, world.database.serialize())
+}
+
+/** For tests that need the rows but no screens. */
+export function openWorld(world) {
+  installWorld(world)
+  return openCatalog()
+}
