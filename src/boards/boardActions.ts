@@ -7,6 +7,7 @@ import { playersOf, playlistsOf, tracksOf } from '@/db/select'
 import type { Soundboard } from '@/db/tables'
 import { countText } from '@/lib/wording'
 import { filesFreedBy, freedText, releaseFiles } from '@/library/release'
+import { recordingOf } from '@/sessions/select'
 import { askName, confirmLoss, type MenuEntry } from '@/ui/ask'
 import { notify, notifyProblem } from '@/ui/notices'
 import { copyOfBoard } from './copies'
@@ -44,7 +45,7 @@ async function duplicateBoard({ id, name }: NamedBoard) {
 async function deleteBoard({ id, name }: NamedBoard, leave?: () => void) {
   const catalog = readRows()
   const sessions = [...catalog.sessions.values()].filter(({ boardId }) => boardId === id)
-  if (sessions.some(({ state }) => state === 'recording')) {
+  if (recordingOf(catalog)?.boardId === id) {
     return notifyProblem('A session is being recorded on this board. End it first.')
   }
   const playerIds = playersOf(catalog, id).map((player) => player.id)

@@ -8,6 +8,7 @@ import { Dock } from '@/playback/Dock'
 import { useLive } from '@/playback/live'
 import { ServerControl } from '@/remote/ServerControl'
 import { RecordingBadge } from '@/sessions/RecordingBadge'
+import { recordingOf } from '@/sessions/select'
 import { SessionControl } from '@/sessions/SessionControl'
 import { themed } from '@/ui/paint'
 import { TabBar, TABS } from './TabBar'
@@ -19,10 +20,10 @@ export function Footing() {
   const boardId = useCatalog(({ boards }) => boards.get(path.replace('/board/', ''))?.id)
   const onTab = TABS.some((tab) => tab.path === path)
   const live = useLive(({ tiles, playlist, held }) => tiles.size > 0 || playlist !== null || held)
-  const recording = useCatalog(({ sessions }) =>
-    [...sessions.values()].some(({ state }) => state === 'recording'),
-  )
-  const docked = !!boardId || live || recording
+  const recording = useCatalog((catalog) => !!recordingOf(catalog))
+  // Where sounds are started it is always there, so that nothing moves under the thumb.
+  const onPlaylist = path.startsWith('/playlist/')
+  const docked = !!boardId || onPlaylist || live || recording
   return (
     <View
       role="navigation"
@@ -32,9 +33,7 @@ export function Footing() {
       ]}
     >
       <View style={styles.column}>
-        {docked && (
-          <Dock transport={!path.startsWith('/playlist/')}>{!boardId && <RecordingBadge />}</Dock>
-        )}
+        {docked && <Dock transport={!onPlaylist}>{!boardId && <RecordingBadge />}</Dock>}
         {onTab && <TabBar current={path} />}
         {boardId && (
           <View style={styles.boardBar}>
