@@ -1,0 +1,34 @@
+// What the audio code asks of a phone besides its engine: a documents folder, here a real one.
+import { existsSync, mkdirSync, readFileSync, statSync } from 'node:fs'
+import { join } from 'node:path'
+import { fileURLToPath, pathToFileURL } from 'node:url'
+
+const pathOf = (part) => part.path ?? (part.startsWith('file:') ? fileURLToPath(part) : part)
+
+class Entry {
+  constructor(...parts) {
+    this.path = join(...parts.map(pathOf))
+    this.uri = pathToFileURL(this.path).href
+  }
+  get exists() {
+    return existsSync(this.path)
+  }
+  get size() {
+    return statSync(this.path).size
+  }
+  async bytes() {
+    return new Uint8Array(readFileSync(this.path))
+  }
+}
+
+export const nativeModules = (documents, os) => ({
+  'react-native': {
+    Platform: { OS: os, select: (choices) => choices[os] ?? choices.default },
+    StyleSheet: { create: (styles) => styles },
+    TurboModuleRegistry: {
+      get: () => ({ getDevicePreferredSampleRate: () => 48000, isFfmpegEnabled: () => true }),
+    },
+  },
+  'expo-file-system': { File: Entry, Directory: Entry, Paths: { document: new Entry(documents) } },
+  '@dr.pogodin/react-native-fs': { mkdir: async (path) => mkdirSync(path, { recursive: true }) },
+})
