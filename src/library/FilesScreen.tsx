@@ -1,10 +1,195 @@
-// TODO(LIBRARY)
+// The Library tab: every stored file.
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useMemo, useState } from 'react'
+import { View } from 'react-native'
+import { readRows, useCatalog } from '@/db/catalog'
+import type { AudioFile } from '@/db/tables'
+import { countText, numberText, sizeText } from '@/lib/wording'
+import { BarButton } from '@/ui/BarButton'
+import { Blank } from '@/ui/Blank'
+import { Button, GlyphButton } from '@/ui/Button'
+import { feel } from '@/ui/feel'
+import { Glyph } from '@/ui/Glyph'
 import { Page } from '@/ui/Page'
+import { themed } from '@/ui/paint'
+import { Press } from '@/ui/Press'
+import { ListRow } from '@/ui/Rows'
+import { corner, space, THUMB } from '@/ui/tokens'
+import { Tray } from '@/ui/Tray'
+import { openTray } from '@/ui/trays'
+import { Txt } from '@/ui/Txt'
+import { addTo } from './adding'
+import { stopAudition } from './audition'
+import { AuditionBar } from './AuditionControls'
+import { askToDeleteFiles, askWhereToAdd, keepFiles } from './browsing/fileActions'
+import { FileBrowser } from './browsing/FileBrowser'
+import { showFile } from './browsing/FileTray'
+import { useListing, type Listing } from './browsing/useListing'
+import { ACCEPTED } from './formats/types'
+import { WorkMeter } from './importing/ImportTray'
+import { showImport, useImport } from './importing/stage'
+import { checkStoredFiles, relinkFolder } from './missing'
+import { StorageRows } from './StorageRows'
+import { filesWithIds, missingFiles, storedBytes } from './usage'
+
+const addFiles = () => void addTo({ kind: 'library' }, 'files')
+const addFolder = () => void addTo({ kind: 'library' }, 'folder')
+
+const showStorage = () =>
+  void openTray((close) => (
+    <Tray overline="Library" title="Storage" onClose={close}>
+      <StorageRows />
+    </Tray>
+  ))
+
+/** An import whose sheet was put away. */
+function RunningImport() {
+  const styles = useStyles()
+  const { stage, hidden } = useImport()
+  if (stage?.step !== 'working' || !hidden) return null
+  return (
+    <Press flat label="Show the import" style={[styles.card, styles.running]} onPress={showImport}>
+      <WorkMeter stage={stage} />
+    </Press>
+  )
+}
+
+function Summary({ files }: { files: readonly AudioFile[] }) {
+  const styles = useStyles()
+  const table = useCatalog(({ audioFiles }) => audioFiles)
+  const missing = useMemo(() => missingFiles({ ...readRows(), audioFiles: table }).length, [table])
+  const count =
+    files.length < table.size
+      ? `${numberText(files.length)} of ${countText(table.size, 'file')}`
+      : countText(table.size, 'file')
+  return (
+    <>
+      {missing > 0 && (
+        <ListRow
+          label="Relink missing files"
+          text={`${countText(missing, 'file is', 'files are')} missing`}
+          detail="Point at a folder to relink all that match."
+          lead={<Glyph name="link-off" tone="danger" />}
+          trail={<Glyph name="chevron-right" tone="muted" />}
+          style={styles.card}
+          onPress={relinkFolder}
+        />
+      )}
+      <View style={styles.summary}>
+        <Txt kind="meta" tone="muted" role="status" style={styles.count}>
+          {count} · {sizeText(storedBytes(files))}
+        </Txt>
+        <Button kind="quiet" label="Storage" style={styles.storage} onPress={showStorage} />
+      </View>
+    </>
+  )
+}
+
+function TickedBar({ listing, onDone }: { listing: Listing; onDone: () => void }) {
+  const styles = useStyles()
+  const { ticked, allTicked } = listing
+  const action = (run: (files: AudioFile[]) => Promise<boolean>) => ({
+    disabled: ticked.size === 0,
+    onPress: () => void run(filesWithIds(readRows(), ticked)).then((done) => done && onDone()),
+  })
+  return (
+    <View style={[styles.card, styles.bar]}>
+      <BarButton
+        label={allTicked ? 'Select none' : 'Select all'}
+        text={allTicked ? 'None' : 'All'}
+        glyph={allTicked ? 'deselect' : 'select-all'}
+        onPress={listing.toggleAll}
+      />
+      <BarButton label="Add to" text="Add to" glyph="playlist-add" {...action(askWhereToAdd)} />
+      <BarButton label="Keep selected" text="Keep" glyph="push-pin" {...action(keepFiles)} />
+      <BarButton
+        label="Delete selected"
+        text="Delete"
+        glyph="delete-outline"
+        {...action(askToDeleteFiles)}
+      />
+    </View>
+  )
+}
 
 export function FilesScreen() {
+  const listing = useListing()
+  const [wantsTicks, setTicking] = useState(false)
+  const ticking = wantsTicks && listing.total > 0
+
+  useFocusEffect(
+    useCallback(() => {
+      void checkStoredFiles()
+      return stopAudition
+    }, []),
+  )
+
+  const stopTicking = () => {
+    setTicking(false)
+    listing.untick()
+  }
+  const tickByHolding = ({ id }: AudioFile) => {
+    feel('lift')
+    setTicking(true)
+    listing.toggle(id)
+  }
+
+  const actions = ticking ? (
+    <GlyphButton label="End selection" glyph="close" onPress={stopTicking} />
+  ) : (
+    <>
+      {listing.total > 0 && (
+        <GlyphButton label="Select files" glyph="checklist" onPress={() => setTicking(true)} />
+      )}
+      <GlyphButton label="Add a folder" glyph="create-new-folder" onPress={addFolder} />
+      <GlyphButton filled label="Add files" glyph="add" onPress={addFiles} />
+    </>
+  )
+
   return (
-    <Page overline="Library" title="Library">
-      {null}
+    <Page
+      overline="Your own audio"
+      title={ticking ? `${numberText(listing.ticked.size)} selected` : 'Library'}
+      actions={actions}
+    >
+      <RunningImport />
+      {listing.total === 0 ? (
+        <Blank
+          glyph="library-music"
+          title="Bring in your sounds"
+          message={`${ACCEPTED} files, or a whole folder of them. They are copied into the app and never uploaded.`}
+        >
+          <Button kind="main" glyph="library-add" label="Pick audio files" onPress={addFiles} />
+          <Button glyph="create-new-folder" label="Pick a whole folder" onPress={addFolder} />
+        </Blank>
+      ) : (
+        <FileBrowser
+          listing={listing}
+          ticking={ticking}
+          onOpen={showFile}
+          onLongPress={tickByHolding}
+        >
+          <Summary files={listing.files} />
+        </FileBrowser>
+      )}
+      <AuditionBar />
+      {ticking && <TickedBar listing={listing} onDone={stopTicking} />}
     </Page>
   )
 }
+
+const useStyles = themed((paint) => ({
+  card: {
+    marginHorizontal: space.lg,
+    marginTop: space.xs,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: paint.hairline,
+    backgroundColor: paint.card,
+  },
+  running: { padding: space.md, marginBottom: space.md },
+  bar: { flexDirection: 'row', marginHorizontal: space.sm, marginBottom: space.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
+  count: { flex: 1 },
+  storage: { minHeight: THUMB },
+}))

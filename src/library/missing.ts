@@ -1,6 +1,74 @@
-// TODO(LIBRARY)
+// Files whose stored copy has gone: noticing them, and relinking them.
+import { soundEngine } from '@/audio/engine'
+import { readRows, save } from '@/db/catalog'
+import { patch } from '@/db/changes'
+import { causeText, countText } from '@/lib/wording'
+import { listStored } from '@/platform/audioFolder'
+import type { SourceFile } from '@/platform/fileTypes'
+import { pickFiles, pickFolder } from '@/platform/pickers'
+import { notify, notifyProblem } from '@/ui/notices'
+import { inSheet, readStep, reportStep, storeStep, withSources } from './importing/flow'
+import { reportOf } from './importing/report'
+import { importOne } from './importing/single'
+import { matchMissing } from './matching'
+import { missingFiles } from './usage'
+
 /** Marks the files whose stored copy has gone, and unmarks those that came back. */
-export async function checkStoredFiles() {}
+export async function checkStoredFiles() {
+  const before = readRows().audioFiles
+  // A folder that cannot be listed says nothing about any file.
+  const listed = await listStored().catch(() => null)
+  if (!listed) return
+  const stored = new Set(listed)
+  const changed = [...before.values()].filter((file) => file.missing === stored.has(file.localUri))
+  if (changed.length === 0) return
+  await save(({ audioFiles }) =>
+    [true, false].map((missing) => {
+      // A file relinked while the folder was being listed is newer than the list.
+      const ids = changed
+        .filter((file) => file.missing !== missing && audioFiles.get(file.id) === file)
+        .map(({ id }) => id)
+      return patch('audioFiles', ids, { missing })
+    }),
+  )
+  for (const { id } of changed) soundEngine().forget(id)
+}
+
+async function relinkSteps(sources: readonly SourceFile[]) {
+  const examined = await readStep(sources)
+  if (!examined) return
+  const missing = missingFiles(readRows())
+  const jobs = Array.from(matchMissing(missing, examined.candidates), ([replaces, candidate]) => ({
+    ...candidate,
+    replaces,
+    choice: { name: replaces.displayName },
+  }))
+  const report = reportOf(jobs, await storeStep(jobs), [])
+  const left = missingFiles(readRows()).length
+  const stillMissing = `${countText(left, 'file is', 'files are')} still missing. Try another folder, or relink each from its tile or the Library.`
+  await reportStep({
+    ...report,
+    title: jobs.length > 0 ? report.title : 'Nothing there matches',
+    advice: report.advice ?? (left > 0 ? stillMissing : null),
+  })
+}
+
+/** Relinks every missing file that has a match in a folder. Call it straight from a press. */
+export const relinkFolder = () =>
+  void withSources(pickFolder(), (sources) => inSheet('Relink', () => relinkSteps(sources)))
 
 /** Opens the picker to replace a missing file. Call it straight from a press. */
-export function relink(_fileId: string) {}
+export const relink = (fileId: string) =>
+  void withSources(pickFiles(false), async ([source]) => {
+    const replaces = readRows().audioFiles.get(fileId)
+    if (!source || !replaces) return
+    notify(`Relinking “${replaces.displayName}”…`)
+    try {
+      await importOne(source, { replaces })
+    } catch (error) {
+      return notifyProblem(causeText(error))
+    }
+    const more = missingFiles(readRows()).length > 0
+    const findRest = more ? { label: 'Find the rest', run: relinkFolder } : undefined
+    notify(`Relinked “${replaces.displayName}”.`, findRest)
+  })

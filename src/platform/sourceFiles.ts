@@ -1,0 +1,91 @@
+// Reading, hashing and storing files on a phone.
+import { hash } from '@dr.pogodin/react-native-fs'
+import { Asset } from 'expo-asset'
+import { randomUUID } from 'expo-crypto'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { pace } from '@/lib/pace'
+import { audioDirectory, plainPath, storedUri } from './audioFolder'
+import type { SourceFile } from './fileTypes'
+
+const PROGRESS_EVERY_MS = 200
+
+const scratchDirectory = () => new Directory(Paths.cache, 'incoming')
+
+/** A new place for a file on its way in. */
+export function scratchFile(): File {
+  scratchDirectory().create({ idempotent: true })
+  return new File(scratchDirectory(), randomUUID())
+}
+
+/** Deletes what a killed import left on its way in. */
+export function clearScratch() {
+  if (scratchDirectory().exists) scratchDirectory().delete()
+}
+
+const hashAt = (uri: string) => hash(plainPath(uri), 'sha256')
+
+export const hashStored = (name: string) => hashAt(storedUri(name))
+
+/** The native hash opens only paths, so a document of Android's is copied to one first. */
+async function hashDocument(uri: string) {
+  const copy = scratchFile()
+  try {
+    await new File(uri).copy(copy)
+    return await hashAt(copy.uri)
+  } finally {
+    if (copy.exists) copy.delete()
+  }
+}
+
+type Details = Pick<SourceFile, 'name'> & Partial<Pick<SourceFile, 'folder' | 'temporary'>>
+
+// Each use makes its own `File`, because moving one changes what it points at.
+export function sourceAt(uri: string, details: Details): SourceFile {
+  const { name, folder = null, temporary = false } = details
+  return {
+    name,
+    folder,
+    temporary,
+    size: new File(uri).size,
+    async read(position, length) {
+      // Reads block JS, and `File.slice` would load the whole file.
+      await pace()
+      const handle = new File(uri).open(FileMode.ReadOnly)
+      try {
+        handle.offset = position
+        return handle.readBytes(length)
+      } finally {
+        handle.close()
+      }
+    },
+    hash: () => (uri.startsWith('file:') ? hashAt(uri) : hashDocument(uri)),
+    async storeAs(storedName, onBytes) {
+      // The native copy reports nothing and cannot be stopped, so watch the file grow.
+      const target = new File(audioDirectory(), storedName)
+      const watch = setInterval(() => onBytes(target.exists ? target.size : 0), PROGRESS_EVERY_MS)
+      try {
+        await (temporary ? new File(uri).move(target) : new File(uri).copy(target))
+      } finally {
+        clearInterval(watch)
+      }
+      return hashStored(storedName)
+    },
+    lend: () => ({ uri, release() {} }),
+    discard() {
+      if (temporary && new File(uri).exists) new File(uri).delete()
+    },
+  }
+}
+
+export async function storedSource(name: string): Promise<SourceFile> {
+  if (!new File(storedUri(name)).exists) throw new Error('The stored file is missing.')
+  return sourceAt(storedUri(name), { name })
+}
+
+export async function bundledSource(module: number, name: string): Promise<SourceFile> {
+  const { localUri, uri } = await Asset.fromModule(module).downloadAsync()
+  return sourceAt(localUri ?? uri, { name })
+}
+
+export const renameStored = (from: string, to: string) =>
+  new File(storedUri(from)).move(new File(storedUri(to)), { overwrite: true })
