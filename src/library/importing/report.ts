@@ -48,7 +48,7 @@ export function reportOf(
 ): Report {
   const results = [
     ...refused.map(({ source, reason }) => ({ source, kind: 'refused', reason })),
-    ...jobs.map(({ source }, index) => ({ source, reason: undefined, ...outcomes[index] })),
+    ...jobs.map(({ source }, at) => ({ source, kind: '', reason: undefined, ...outcomes[at] })),
   ]
   const ofKind = (kind: Kind) => results.filter((result) => result.kind === kind)
   const parts = (Object.keys(HEADINGS) as Kind[]).flatMap((kind) => {
