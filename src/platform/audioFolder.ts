@@ -1,5 +1,5 @@
 // The app's own copies of the user's audio, each named `<id>.<true extension>`.
-import { mkdir } from '@dr.pogodin/react-native-fs'
+import { mkdir, readdir } from '@dr.pogodin/react-native-fs'
 import { Directory, File, Paths } from 'expo-file-system'
 
 // Looked up on every use and never stored, because iOS moves the app's container on update.
@@ -16,7 +16,8 @@ export const prepareAudioFolder = () =>
 
 export async function listStored(): Promise<string[]> {
   const directory = audioDirectory()
-  return directory.exists ? directory.listAsRecords().map(({ uri }) => Paths.basename(uri)) : []
+  // Expo's own listing would block JS.
+  return directory.exists ? readdir(plainPath(directory.uri)) : []
 }
 
 /** A file that has gone already is no failure. */

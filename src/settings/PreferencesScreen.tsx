@@ -3,6 +3,7 @@ import { BackupRows } from '@/backup/BackupRows'
 import { adjust, useCatalog } from '@/db/catalog'
 import type { Values } from '@/db/changes'
 import { preferencesOf } from '@/db/select'
+import { StorageRows } from '@/library/StorageRows'
 import { Page, PageScroll } from '@/ui/Page'
 import { Part, RowGroup, ToggleRow } from '@/ui/Rows'
 import { Segments } from '@/ui/Segments'
@@ -48,6 +49,9 @@ export function PreferencesScreen() {
               onChange={(haptics) => set({ haptics })}
             />
           </RowGroup>
+        </Part>
+        <Part title="Storage">
+          <StorageRows />
         </Part>
         <BackupRows />
         <Txt kind="meta" tone="muted" style={{ textAlign: 'center' }}>

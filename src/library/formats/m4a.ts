@@ -5,6 +5,8 @@ import { joined, tagAt, viewOf } from './bytes'
 import { damaged, Refusal, unsupported, type Stream } from './types'
 
 const LARGEST_INDEX = 32 * 2 ** 20
+const CHANNELS = [0, 1, 2, 3, 4, 5, 6, 8]
+const CORE_AT_24_KHZ = 6
 const VIDEO = /^(avc[13]|hvc1|hev1|av01|vp0[89]|mp4v|s263|encv)$/
 const PROTECTED = /^(drms|enca|aavd)$/
 const OTHER_CODECS: Record<string, string> = {
@@ -113,12 +115,15 @@ export async function readM4a(file: ByteSource, statedSeconds: number): Promise<
   }
 
   const setup = aacSetup(entry)
-  const channels = setup.layout === 7 ? 8 : Math.max(setup.layout, view.getUint16(24))
+  const sampleRate = view.getUint16(32) || 96000
+  // The general field often says 2 for mono, but HE-AAC v2 makes stereo from a slow mono core.
+  const widened = setup.layout === 1 && setup.rateIndex >= CORE_AT_24_KHZ && sampleRate > 24000
+  const channels = (!widened && CHANNELS[setup.layout]) || view.getUint16(24)
   const stream: Stream = {
     codec: 'aac',
     seconds,
     channels,
-    sampleRate: view.getUint16(32) || 96000,
+    sampleRate,
   }
   if (starts.length === 0 || setup.layout === 0) return stream
   return {

@@ -66,7 +66,10 @@ function declared(head: Uint8Array, { at, samples, channels }: Frame) {
   if (!/^(Xing|Info)$/.test(tagAt(head, tag))) return
   const view = viewOf(head)
   if ((view.getUint32(tag + 4) & 3) !== 3) return
-  return { frames: view.getUint32(tag + 8), bytes: view.getUint32(tag + 12) }
+  // The encoder's own tag follows, with the silent samples that it added at each end.
+  const gaps = /^(LAME|Lav)/.test(tagAt(head, tag + 120)) ? view.getUint32(tag + 140) : 0
+  const padding = ((gaps >> 12) & 0xfff) + (gaps & 0xfff)
+  return { frames: view.getUint32(tag + 8), bytes: view.getUint32(tag + 12), padding }
 }
 
 /** Whether the bit rate is the same throughout, and frames run to the end of the file. */
@@ -98,7 +101,7 @@ async function secondsOf(file: ByteSource, start: number, head: Uint8Array, firs
   const counts = declared(head, first)
   // A cut download keeps the whole file's counts, and so does the first of two joined files.
   if (counts?.frames && Math.abs(counts.bytes - size) <= Math.max(512, size / 1000)) {
-    return counts.frames * frameSeconds
+    return counts.frames * frameSeconds - counts.padding / first.sampleRate
   }
   if (!counts && size > 8 * BLOCK && (await isSteady(file, start, first.kilobits))) {
     return size / 125 / first.kilobits

@@ -1,0 +1,1 @@
+jest.mock('expo-document-picker', () => require('./picker').documentPicker)
