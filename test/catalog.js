@@ -3,6 +3,7 @@ import { mkdtempSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { openCatalog } from '@/db/catalog'
+import { disk } from './native/disk'
 import { sqliteDouble } from './native/sqlite'
 
 export { createWorld } from './world'
@@ -10,6 +11,8 @@ export { createWorld } from './world'
 export function installWorld(world) {
   sqliteDouble.path = join(mkdtempSync(join(tmpdir(), 'soundboard-')), 'soundboard.db')
   writeFileSync(sqliteDouble.path, world.database.serialize())
+  disk.reset()
+  for (const [name, bytes] of world.audio) disk.write(disk.path('Documents/audio', name), bytes)
 }
 
 /** For tests that need the rows but no screens. */
