@@ -35,8 +35,17 @@ export interface VoiceRequest {
   after?: { voice: Voice; overlapMs: number }
   /** The sound has begun. Never called before `play` returns, nor for a voice stopped unheard. */
   onStart?: () => void
+  /** About once a second: the level of the file's own samples, over all that has been heard. */
+  onLevel?: (heard: HeardLevel) => void
   /** Called once, last of all, and never before `play` or `stop` returns. */
   onEnd?: (reason: VoiceEnd) => void
+}
+
+export interface HeardLevel {
+  /** RMS and sample peak, in dBFS. */
+  levelDb: number
+  peakDb: number
+  heardMs: number
 }
 
 export type VoiceEnd = 'finished' | 'stopped' | 'missing' | 'unplayable'
