@@ -1,6 +1,6 @@
 // A cue is one track's voice, from its opening to the end of its fade, and the gain it plays at.
-import type { Voice, VoiceEnd, VoiceRequest } from '@/audio/types'
-import { readRows } from '@/db/catalog'
+import type { HeardLevel, Voice, VoiceEnd, VoiceRequest } from '@/audio/types'
+import { adjust, readRows } from '@/db/catalog'
 import { preferencesOf, tracksOf } from '@/db/select'
 import type { AudioFile, Catalog, Playlist } from '@/db/tables'
 import { mixedGain } from '@/playback/levels'
@@ -13,7 +13,7 @@ import {
   evenGainDb,
   fromDecibels,
   levelOf,
-  type Level,
+  levelFromHearing,
 } from './loudness'
 
 export interface Cue {
@@ -26,7 +26,7 @@ export interface Cue {
   gain: number
   begun: boolean
   /** The level of what has played, for a file that had none. */
-  heard: Level | null
+  heard: HeardLevel | null
 }
 
 type Source = Pick<Cue, 'playlist' | 'from' | 'file' | 'heard'>
@@ -35,6 +35,9 @@ export interface CueEvents {
   began(cue: Cue): void
   ended(cue: Cue, reason: VoiceEnd): void
 }
+
+/** Slow enough that a gain which follows the measuring is not heard to move. */
+const MEASURING_GLIDE_MS = 1000
 
 const open = new Set<Cue>()
 
@@ -46,7 +49,8 @@ function evenDb(catalog: Catalog, { playlist, file, heard }: Source): number {
       return (other && levelOf(other)) ?? []
     }),
   )
-  const level = levelOf(catalog.audioFiles.get(file.id) ?? file)
+  const level =
+    levelOf(catalog.audioFiles.get(file.id) ?? file) ?? levelFromHearing(heard, file.durationMs)
   return level ? evenGainDb(level, targetDb) : cautiousGainDb(heard, targetDb)
 }
 
@@ -56,9 +60,18 @@ function gainFor(catalog: Catalog, source: Source): number {
 }
 
 function retune(catalog: Catalog, cue: Cue, glideMs?: number) {
+  // A removed track fades out at the gain it had.
+  if (!catalog.tracks.has(cue.from.place.track.id)) return
   const gain = gainFor(catalog, cue)
   if (gain !== cue.gain) cue.voice.setGain(gain, glideMs)
   cue.gain = gain
+}
+
+/** Stores what a first play found out, unless the file was measured or replaced meanwhile. */
+function keepLevel({ file, heard }: Cue) {
+  const stored = readRows().audioFiles.get(file.id)
+  const level = levelFromHearing(heard, file.durationMs)
+  if (level && stored?.hash === file.hash && !levelOf(stored)) adjust('audioFiles', file.id, level)
 }
 
 export function openCue(
@@ -68,6 +81,10 @@ export function openCue(
 ): Cue {
   const source = { ...start, heard: null }
   const gain = gainFor(readRows(), source)
+  const onLevel = (heard: HeardLevel) => {
+    cue.heard = heard
+    retune(readRows(), cue, MEASURING_GLIDE_MS)
+  }
   const cue: Cue = {
     ...source,
     gain,
@@ -79,6 +96,7 @@ export function openCue(
       loop: start.playlist.repeat === 'one',
       offsetMs: start.from.atMs,
       curve: 'equalPower',
+      onLevel: levelOf(start.file) ? undefined : onLevel,
       onStart() {
         cue.begun = true
         events.began(cue)
@@ -86,6 +104,7 @@ export function openCue(
       onEnd(reason) {
         open.delete(cue)
         events.ended(cue, reason)
+        keepLevel(cue)
       },
     }),
   }
@@ -111,10 +130,8 @@ export const bookmarkAt = ({ from, begun, voice }: Cue): Bookmark =>
 export function retuneCues(catalog: Catalog, glideMs?: number) {
   for (const cue of open) {
     const playlist = catalog.playlists.get(cue.playlist.id)
-    if (!playlist) closeCue(cue, 0)
-    // A removed track fades out at the gain it had.
-    if (!playlist || !catalog.tracks.has(cue.from.place.track.id)) continue
-    cue.playlist = playlist
+    if (playlist) cue.playlist = playlist
+    else closeCue(cue, 0)
     retune(catalog, cue, glideMs)
   }
 }

@@ -1,4 +1,5 @@
 // "Even out loudness": one plain gain for each track, so nothing is compressed.
+import type { HeardLevel } from '@/audio/types'
 import { within } from '@/lib/numbers'
 
 /** RMS level and sample peak, in dBFS. */
@@ -20,13 +21,26 @@ const SILENCE_DB = -70
 /** A guess at mastered music, for a track that nothing is known of yet. */
 const UNKNOWN_LEVEL_DB = -14
 
+const ENOUGH_HEARD_MS = 30_000
+/** Allowance for a louder moment in the part of a file that has not played yet. */
+const UNHEARD_PEAK_DB = 6
+
 /** A file's level, or null until it has been measured. */
 export const levelOf = (file: { levelDb: number | null; peakDb: number | null }): Level | null =>
   file.levelDb === null || file.peakDb === null
     ? null
     : { levelDb: file.levelDb, peakDb: file.peakDb }
 
-export const isSilent = ({ levelDb }: Level) => levelDb <= SILENCE_DB
+const isSilent = ({ levelDb }: Level) => levelDb <= SILENCE_DB
+
+/** A file's level from what has played of it, or null while that is too little to go by. */
+export function levelFromHearing(heard: HeardLevel | null, durationMs: number): Level | null {
+  if (!heard || isSilent(heard) || heard.heardMs < Math.min(ENOUGH_HEARD_MS, durationMs / 2))
+    return null
+  const unheardShare = Math.max(0, 1 - heard.heardMs / durationMs)
+  const allowedDb = Math.min(0, heard.peakDb + UNHEARD_PEAK_DB * unheardShare)
+  return { levelDb: heard.levelDb, peakDb: Math.max(heard.peakDb, allowedDb) }
+}
 
 const headroomDb = ({ peakDb }: Level) => Math.min(MOST_BOOST_DB, CEILING_DB - peakDb)
 
