@@ -1,25 +1,8 @@
+import { openAudioPlatform } from '@/platform/audioPlatform'
+import { createEngine } from './graph'
 import type { SoundEngine } from './types'
 
-const nothing = () => {}
-
-// TODO(AUDIO): the real graph.
-const engine: SoundEngine = {
-  effects: { setRoom: nothing, cutTails: nothing },
-  now: () => 0,
-  preload: nothing,
-  forget: nothing,
-  play: () => ({
-    setGain: nothing,
-    setLoop: nothing,
-    stop: nothing,
-    revive: () => false,
-    positionMs: () => 0,
-  }),
-  setMasterGain: nothing,
-  wakeAfter: () => nothing,
-  pause: async () => {},
-  resume: async () => {},
-}
+let engine: SoundEngine | undefined
 
 /** The app's one engine. */
-export const soundEngine = (): SoundEngine => engine
+export const soundEngine = (): SoundEngine => (engine ??= createEngine(openAudioPlatform()))
