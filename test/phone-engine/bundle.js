@@ -1,6 +1,7 @@
 // Bundles app code as a phone would load it: phone twins, and the audio library's own sources.
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { pathToFileURL } from 'node:url'
 import { build } from 'esbuild'
 
 export const ROOT = join(__dirname, '../..')
@@ -29,6 +30,16 @@ const mutating = (mutations) => ({
   },
 })
 
+/** Metro gives an asset a number that leads to a file. Here it is the file's address. */
+const bundledSounds = {
+  name: 'bundled sounds',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /\.wav$/ }, ({ path }) => ({
+      contents: pathToFileURL(path).href,
+      loader: 'text',
+    })),
+}
+
 export async function bundleForPhone(entry, mutations) {
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
@@ -44,9 +55,13 @@ export async function bundleForPhone(entry, mutations) {
     external: NATIVE,
     loader: { '.png': 'empty' },
     define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },
-    tsconfigRaw: { compilerOptions: { paths: { '@/*': ['./src/*'], '@test/*': ['./test/*'] } } },
+    tsconfigRaw: {
+      compilerOptions: {
+        paths: { '@/*': ['./src/*'], '@test/*': ['./test/*'], '@assets/*': ['./assets/*'] },
+      },
+    },
     logLevel: 'silent',
-    plugins: [mutating(mutations)],
+    plugins: [mutating(mutations), bundledSounds],
   })
   return outputFiles[0].text
 }

@@ -108,7 +108,7 @@ class NodeRuntime : public Runtime {
     return fromNode(ask(napi_new_instance, node(f), n, toNodes(args, n).data()));
   }
 
-#include "unused.inc"
+#include "unused.h"
 
  private:
   struct Text : PointerValue {
