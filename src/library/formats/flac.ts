@@ -1,10 +1,12 @@
 // FLAC: a description of the stream, then frames that each say where in it they fall.
 import type { ByteSource } from '@/platform/fileTypes'
 import { BLOCK, joined, viewOf } from './bytes'
+import { cutAt } from './cutting'
 import { damaged, type Stream } from './types'
 
 /** The signature and the stream's description. */
 const HEAD_LENGTH = 42
+const FRAME_HEAD = 16
 /** How far from the end to look for the last frame; a tag with a picture may follow it. */
 const TAILS = [BLOCK, 32 * BLOCK]
 
@@ -81,19 +83,22 @@ export async function readFlac(file: ByteSource, afterTags: number): Promise<Str
   // An excerpt has no further blocks, no length and no checksum.
   head[4] = 0x80
   head.fill(0, 22)
-  const size = file.size - start
+  const seconds = samples / sampleRate
+  const longest = view.getUint32(14) & 0xffffff || BLOCK
+  const unitsIn = (bytes: Uint8Array, atEnd: boolean) =>
+    framesIn(bytes)
+      .map(({ at, through }, index, frames) => ({
+        at,
+        end: frames[index + 1]?.at ?? bytes.length,
+        seconds: through / sampleRate,
+      }))
+      .filter(({ end }) => atEnd || end < bytes.length)
+  const run = { file, start, seconds, longest: longest + FRAME_HEAD, unitsIn }
   return {
     codec: 'flac',
     sampleRate,
     channels: ((view.getUint8(20) >> 1) & 7) + 1,
-    seconds: samples / sampleRate,
-    async excerpt(share, seconds) {
-      const largestFrame = view.getUint32(14) & 0xffffff || BLOCK
-      const length = Math.ceil((size * seconds * sampleRate) / samples) + 2 * largestFrame
-      const bytes = await file.read(start + Math.floor(Math.max(0, size - length) * share), length)
-      const frames = framesIn(bytes)
-      const end = length >= size ? size : frames.at(-1)?.at
-      return joined([head, bytes.subarray(frames[0]?.at, end)])
-    },
+    seconds,
+    excerpt: async (share, wanted) => joined([head, await cutAt(run, share, wanted)]),
   }
 }

@@ -94,7 +94,7 @@ export async function identify(source: ByteSource): Promise<Identity> {
   if (!(seconds > 0 && seconds < Infinity && channels > 0)) throw damaged()
   if (channels > MOST_CHANNELS) throw unsupported(`${channels}-channel audio`)
   if (sampleRate < SAMPLE_RATES.least || sampleRate > SAMPLE_RATES.most) {
-    throw unsupported(`sampled at ${sampleRate} Hz`)
+    throw unsupported(`${sampleRate} Hz audio`)
   }
   return { ...stream, extension, title: shortened(tidyName(title), LONGEST_TITLE) || null }
 }

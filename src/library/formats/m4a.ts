@@ -39,7 +39,7 @@ async function readIndex(file: ByteSource) {
   throw damaged()
 }
 
-/** Where each frame starts, and its length, as far as the file goes. */
+/** Where each frame starts, and its length. A fragmented file lists none here. */
 function framesOf(table: Uint8Array, fileSize: number) {
   const view = (type: string) => boxes(table, type).map(viewOf)[0]
   const [sizes, runs, wideChunks] = [view('stsz'), view('stsc'), view('co64')]
@@ -53,12 +53,12 @@ function framesOf(table: Uint8Array, fileSize: number) {
     let at = chunks.getUint32(wideChunks ? 12 + 8 * chunk : 8 + 4 * chunk)
     for (let left = runs.getUint32(12 + 12 * run); left > 0 && starts.length < declared; left--) {
       const end = at + lengthOf(starts.length)
-      if (end > fileSize) return { starts, lengthOf, declared }
+      if (end > fileSize) throw damaged()
       starts.push(at)
       at = end
     }
   }
-  return { starts, lengthOf, declared }
+  return { starts, lengthOf }
 }
 
 /** The start of AAC's own description, from inside the nested descriptors of `esds`. */
@@ -88,8 +88,8 @@ function adtsHeader({ rateIndex, layout }: ReturnType<typeof aacSetup>, frameLen
   return Uint8Array.of(0xff, 0xf1, ...setup, length >> 3, (length << 5) | 0x1f, 0xfc)
 }
 
-/** `statedSeconds` is the length that the headers give, over all fragments if it has any. */
-export async function readM4a(file: ByteSource, statedSeconds: number): Promise<Stream> {
+/** `seconds` is the length that the headers give, over all fragments if it has any. */
+export async function readM4a(file: ByteSource, seconds: number): Promise<Stream> {
   const tracks = boxes(await readIndex(file), 'trak', 'mdia').flatMap((media) => {
     const [table] = boxes(media, 'minf', 'stbl')
     const entry = table && boxes(table, 'stsd')[0]?.subarray(8)
@@ -105,8 +105,7 @@ export async function readM4a(file: ByteSource, statedSeconds: number): Promise<
     throw unsupported(OTHER_CODECS[coding] ?? 'an M4A file with unusual compression')
   }
 
-  const { starts, lengthOf, declared } = framesOf(table, file.size)
-  const seconds = statedSeconds * (declared > 0 ? starts.length / declared : 1)
+  const { starts, lengthOf } = framesOf(table, file.size)
   const view = viewOf(entry)
   if (coding === 'alac') {
     // Its own description ends with the rate, which can be too high for the general field.

@@ -1,9 +1,11 @@
 // Ogg Vorbis and Opus: pages, each stamped with the count of samples so far.
 import type { ByteSource } from '@/platform/fileTypes'
 import { BLOCK, joined, tagAt, viewOf } from './bytes'
+import { cutAt } from './cutting'
 import { damaged, unsupported, type Stream } from './types'
 
 const PAGE_HEAD = 27
+const USUAL_PAGE = 4500
 const OPUS_RATE = 48000
 /** No page holds this much, so a first page stamped later was cut from a longer broadcast. */
 const LONGEST_PAGE_SECONDS = 30
@@ -83,24 +85,22 @@ export async function readOgg(file: ByteSource): Promise<Stream> {
   const { lead, ...sound } = describe(head.subarray(opening.body))
   const first = await firstSoundPage(file)
   const last = await lastPage(file)
-  if (last.serial !== opening.serial) throw unsupported('several Ogg streams in one file')
+  if (last.serial !== opening.serial) throw unsupported('an Ogg file of several streams')
 
   const lateStart = first.samples > LONGEST_PAGE_SECONDS * sound.sampleRate
-  const seconds = (last.samples - (lateStart ? first.samples : lead)) / sound.sampleRate
-  const size = file.size - first.start
+  const timeOf = (page: Page) =>
+    (page.samples - (lateStart ? first.samples : lead)) / sound.sampleRate
+  const seconds = timeOf(last)
+  // A page holds up to about a second.
+  const bytesASecond = (file.size - first.start) / seconds
+  const longest = Math.min(BLOCK, Math.max(first.pageSize, 1.5 * bytesASecond, USUAL_PAGE))
+  const unitsIn = (bytes: Uint8Array) =>
+    pagesIn(bytes).map((page) => ({ ...page, seconds: timeOf(page) }))
+  const run = { file, start: first.start, seconds, longest, unitsIn }
   return {
     ...sound,
     seconds,
-    async excerpt(share, wanted) {
-      const second = size / seconds
-      // Pages hold up to about a second each, and the first and last of a piece are cut.
-      const pageSize = Math.min(BLOCK, Math.max(first.pageSize, 1.5 * second, 4500))
-      const length = Math.ceil(second * wanted + (share > 0 ? 2 : 1) * pageSize)
-      const position = first.start + Math.floor(Math.max(0, size - length) * share)
-      const headers = await file.read(0, first.start)
-      const bytes = await file.read(position, length)
-      const pages = pagesIn(bytes)
-      return joined([headers, bytes.subarray(pages[0]?.at, pages.at(-1)?.end)])
-    },
+    excerpt: async (share, wanted) =>
+      joined([await file.read(0, first.start), await cutAt(run, share, wanted)]),
   }
 }

@@ -24,4 +24,4 @@ export const ACCEPTED = 'MP3, M4A, WAV, Ogg or FLAC'
 export const damaged = () => new Refusal('It is damaged or incomplete. Download or copy it again.')
 
 export const unsupported = (what: string) =>
-  new Refusal(`It is ${what}, which cannot be played here. Convert it to ${ACCEPTED}.`)
+  new Refusal(`It is ${what}, which cannot be played here. Convert it to MP3 or FLAC.`)
