@@ -32,7 +32,7 @@ async function barsOf(file: AudioFile, source: ByteSource): Promise<Bar[]> {
       excerpt && file.codec !== 'aac'
         ? await excerpt(0, 2 * seconds)
         : joined([await source.read(0, source.size)])
-    const channels = await decodeBytes(bytes)
+    const channels = await decodeBytes(bytes, file.codec)
     for (let bar = 0; bar < BARS; bar++) {
       bars.push(barOf(channels, bar / BARS, (bar + 1) / BARS))
       await pace()
@@ -40,7 +40,7 @@ async function barsOf(file: AudioFile, source: ByteSource): Promise<Bar[]> {
   } else if (excerpt) {
     for (let bar = 0; bar < BARS; bar++) {
       const bytes = await excerpt((bar + 0.5) / BARS, EXCERPT_SECONDS)
-      const channels = await decodeBytes(bytes).catch(() => null)
+      const channels = await decodeBytes(bytes, file.codec).catch(() => null)
       if (channels) bars.push(barOf(channels, WARM_UP_SHARE, 1))
       await pace()
     }

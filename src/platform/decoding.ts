@@ -1,7 +1,10 @@
 // Turns a small file in memory into samples, to check it and to measure it.
 import { decodeAudioData } from 'react-native-audio-api'
 
-export async function decodeBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Float32Array[]> {
+export async function decodeBytes(
+  bytes: Uint8Array<ArrayBuffer>,
+  _codec: string,
+): Promise<Float32Array[]> {
   const sound = await decodeAudioData(bytes.buffer)
   return Array.from({ length: sound.numberOfChannels }, (_, index) => sound.getChannelData(index))
 }

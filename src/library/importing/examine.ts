@@ -47,7 +47,7 @@ async function check(source: SourceFile): Promise<Candidate> {
   const unplayable = UNPLAYABLE[codec]
   if (unplayable) throw unsupported(unplayable)
   if (excerpt && TRIED_FIRST.includes(codec)) {
-    await decodeBytes(await excerpt(0, TRIAL_SECONDS)).catch(() => Promise.reject(damaged()))
+    await decodeBytes(await excerpt(0, TRIAL_SECONDS), codec).catch(() => Promise.reject(damaged()))
   }
   const durationMs = Math.max(1, Math.round(seconds * 1000))
   return { source, extension, facts: { codec, sampleRate, channels, durationMs, titleTag: title } }
