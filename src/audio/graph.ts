@@ -2,6 +2,7 @@
 import { createHost } from './host'
 import { connectLimiter } from './limiter'
 import type { AudioPlatform } from './platform'
+import { createRooms } from './rooms'
 import { createShelf, SHELF_LIMITS } from './shelf'
 import type { SoundEngine } from './types'
 import { GraphVoice, type Stage } from './voice'
@@ -26,15 +27,7 @@ export function createEngine(platform: AudioPlatform, limits = SHELF_LIMITS): So
     return host.wakeAt(context.currentTime + ms / 1000, wake)
   }
 
-  // TODO(EFFECTS): createRooms({ context, output: master.node, gain: host.gain, wakeAfter })
-  const rooms = {
-    setRoom() {},
-    cutTails() {},
-    attach(_bus: string, voice: AudioNode) {
-      voice.connect(master.node)
-      return () => voice.disconnect()
-    },
-  }
+  const rooms = createRooms({ context, output: master.node, gain: host.gain, wakeAfter })
   const stage: Stage = { host, shelf, attach: rooms.attach, isPaused: () => paused }
 
   return {

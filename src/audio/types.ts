@@ -61,14 +61,26 @@ export interface Voice {
   positionMs(): number
 }
 
+export const ROOM_CROSSFADE_MS = 200
+
+/** How many different rooms may sound at once. One more may be fading out. */
+export const MOST_ROOMS = 3
+
 export interface RoomChoice {
   effectId: string
+  /** The bundled asset that holds its impulse response. */
+  impulse: number
   /** 0 is dry and 100 is wet. */
   mix: number
 }
 
 export interface EffectsEngine {
-  /** Moves a bus into a room, or out with null, over a 200 ms crossfade. */
+  /** Loads a room ahead of its use. Cheap to repeat; after a failure it tries again. */
+  prepare(room: RoomChoice): Promise<void>
+  /**
+   * Moves a bus into a room, or out with null. What sounds on it crossfades, as soon as the room
+   * has loaded. The tail of a voice that has ended rings on.
+   */
   setRoom(bus: string, room: RoomChoice | null): void
   /** Fades what still rings in every room. */
   cutTails(fadeMs: number): void

@@ -20,13 +20,14 @@ export function startVoice(
   owner: SoundPlayer | Playlist,
   request: Omit<VoiceRequest, 'bus'>,
 ): Voice {
-  placeInRoom(owner)
+  const leaveRoom = placeInRoom(owner)
   return soundEngine().play({
     ...request,
     bus: owner.id,
     onEnd(reason: VoiceEnd) {
       if (reason === 'missing') adjust('audioFiles', request.clip.id, { missing: true })
       request.onEnd?.(reason)
+      leaveRoom()
     },
   })
 }

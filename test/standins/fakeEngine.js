@@ -1,5 +1,6 @@
 // The spec's fake player: a SoundEngine that makes no sound, on a clock that tests advance.
 // It stands in for '@/audio/engine' in every Jest test, and passes the real graph's state cases.
+import { createEffectsRecorder } from './effectsRecorder'
 
 const SHORTEST_FADE_MS = 5
 
@@ -108,8 +109,6 @@ export function createFakeEngine() {
   }
 
   const engine = {
-    /** Replace it with the recording stand-in to see rooms. */
-    effects: { setRoom() {}, cutTails() {} },
     now: () => nowMs / 1000,
     preload: (clip) => void engine.preloaded.add(clip.id),
     forget: (clipId) => void engine.preloaded.delete(clipId),
@@ -137,6 +136,7 @@ export function createFakeEngine() {
     reset() {
       timers = []
       Object.assign(engine, {
+        effects: createEffectsRecorder(() => nowMs),
         /** Those that have not ended. */
         voices: [],
         /** Every voice ever asked for. */
