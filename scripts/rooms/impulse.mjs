@@ -8,7 +8,7 @@ const LONGEST_SECONDS = 3
 /** A response ends where it has fallen by about 50 dB. */
 const KEPT_SHARE_OF_DECAY = 0.85
 const BASS_HZ = 250
-const TREBLE_HZ = 3000
+const TREBLE_HZ = 2200
 
 /** A second-order Butterworth filter. */
 function pass(side, hz, sound) {

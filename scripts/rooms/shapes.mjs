@@ -4,7 +4,7 @@
 //   uneven  0 spaces them evenly, as a flutter between parallel walls; 1 scatters them
 //   blurMs  how soon they blur into a wash. In the open air they never do.
 //   bass    the decay below 250 Hz, as a multiple of the table's
-//   treble  the decay above 3 kHz, likewise
+//   treble  the decay above 2.2 kHz, likewise
 
 const COLUMNS = ['gapMs', 'uneven', 'blurMs', 'bass', 'treble']
 
