@@ -6,7 +6,6 @@ import { causeText } from '@/lib/wording'
 import { startLibrary } from '@/library/start'
 import { startPlayback } from '@/playback/start'
 import { startSystemSession } from '@/playback/systemSession'
-import { startRemote } from '@/remote/start'
 import { startSessions } from '@/sessions/start'
 import { applyPreferences } from '@/settings/apply'
 import { notifyProblem } from '@/ui/notices'
@@ -30,6 +29,5 @@ export async function launch() {
   startSystemSession()
   startLibrary()
   startSessions()
-  startRemote()
   useLaunch.setState({ step: 'ready' }, true)
 }

@@ -1,0 +1,1 @@
+export { RemoteBoardScreen as default } from '@/remote/RemoteBoardScreen'

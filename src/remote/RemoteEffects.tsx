@@ -1,0 +1,4 @@
+// TODO(REMOTE)
+export function RemoteEffects() {
+  return null
+}

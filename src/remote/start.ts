@@ -1,3 +1,0 @@
-// TODO(REMOTE)
-/** Runs once, after the catalog has opened. */
-export function startRemote() {}

@@ -1,0 +1,8 @@
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  addEventListener(listener) {
+    let subscribed = true
+    queueMicrotask(() => subscribed && listener(require('./lan').lanDouble.connection))
+    return () => (subscribed = false)
+  },
+}))
