@@ -11,7 +11,9 @@ import { playStarted, useLive, type Play } from './live'
 /** Pauses everything where it is, or lets it go on. */
 export function setHeld(held: boolean) {
   if (useLive.getState().held === held) return
-  void (held ? soundEngine().pause() : soundEngine().resume())
+  // A refusal to resume, during a call, is the system session's to handle.
+  const change = held ? soundEngine().pause() : soundEngine().resume()
+  change.catch(() => {})
   useLive.setState({ held })
 }
 
