@@ -2,6 +2,7 @@ const expo = require('eslint-config-expo/flat')
 const { defineConfig, globalIgnores } = require('eslint/config')
 const globals = require('globals')
 const tseslint = require('typescript-eslint')
+const hermes = require('./eslint.hermes')
 
 const TESTS = ['**/*.test.*', 'test/**', 'e2e/**', 'bench/**']
 const SOURCE = ['{app,src,desktop}/**/*.{ts,tsx}']
@@ -63,6 +64,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
+  { files: ['{app,src}/**/*.{ts,tsx}'], ignores: [...TESTS, '**/*.web.*'], rules: hermes.rules },
   restrict(SOURCE, [noPlatform], []),
   restrict(['app/**', 'src/**/*.tsx'], [noPlatform], [noPlumbing]),
   Object.entries(LAYERS).map(([layer, allowed]) =>
