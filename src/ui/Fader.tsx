@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
-import { Gesture, GestureDetector, State } from 'react-native-gesture-handler'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { within } from '@/lib/numbers'
 import { keyProps } from '@/platform/keys'
 import { themed, usePaint } from './paint'
@@ -29,6 +29,7 @@ export interface FaderProps {
 
 const KNOB = 16
 const SLOP = 6
+const SLOWEST_TAP_MS = 2000
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }]
 
 interface Slide {
@@ -38,20 +39,18 @@ interface Slide {
 
 /** Takes sideways drags and taps, and leaves upright drags to whatever scrolls. */
 function slideGesture(slide: { current: Slide | null }) {
-  let down = { x: 0, y: 0 }
-  return Gesture.Pan()
+  const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-2 * SLOP, 2 * SLOP])
-    .onBegin(({ absoluteX, absoluteY }) => {
-      down = { x: absoluteX, y: absoluteY }
-    })
     .onUpdate(({ x }) => slide.current?.at(x, false))
     .onEnd(({ x }) => slide.current?.at(x, true))
-    .onFinalize(({ x, absoluteX, absoluteY, state }) => {
-      const still = Math.hypot(absoluteX - down.x, absoluteY - down.y) < SLOP
-      if (state === State.FAILED && still) slide.current?.at(x, true)
-    })
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(SLOP)
+    .maxDuration(SLOWEST_TAP_MS)
+    .onEnd(({ x }, tapped) => tapped && slide.current?.at(x, true))
+  return Gesture.Race(drag, tap)
 }
 
 /** A slider. */
