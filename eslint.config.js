@@ -11,7 +11,7 @@ const SOURCE = ['{app,src,desktop}/**/*.{ts,tsx}']
 const LAYERS = {
   lib: [],
   db: ['lib', 'platform'],
-  audio: ['lib', 'platform'],
+  audio: ['lib', 'platform', 'library/formats'],
   platform: ['lib', 'audio'],
   ui: ['lib', 'platform'],
 }

@@ -65,7 +65,7 @@ export function streamReel(
           if (!wanted) return pass.close()
           const from = Math.max(seam, context.currentTime + notice)
           pass.start(from, output, onFailure)
-          passes.push({ pass, from, until: from + seconds })
+          passes.push({ pass, from, until: from + pass.seconds })
           keepOnly(({ until }) => until > context.currentTime)
           planNext()
         },

@@ -17,6 +17,8 @@ export interface Stage {
 }
 
 const GLIDE_MS = 30
+/** Lets the last samples out before their nodes go, even if the start came a block late. */
+const END_MARGIN: Seconds = 0.025
 const nothing = () => {}
 
 export class GraphVoice implements Voice {
@@ -152,8 +154,7 @@ export class GraphVoice implements Voice {
     this.cancelEnd()
     const last = Math.min(endsAt, stopsAt)
     if (last === Infinity) return
-    // The margin lets the last samples out before their nodes go.
-    this.cancelEnd = this.stage.host.wakeAt(last + SHORTEST_RAMP, () =>
+    this.cancelEnd = this.stage.host.wakeAt(last + END_MARGIN, () =>
       this.end(stopsAt < Infinity ? 'stopped' : 'finished'),
     )
     this.follower?.planStart()

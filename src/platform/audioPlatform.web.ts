@@ -1,24 +1,92 @@
-// The browser's side of the audio graph.
+// The browser's side of the audio graph. A media element cannot start on a given sample, so long
+// files are decoded in pieces.
+import type { Cutter } from '@/audio/files/marks'
 import { MissingFile, SAMPLE_RATE, type AudioPlatform } from '@/audio/platform'
 import { bufferReel } from '@/audio/reels'
+import type { Clip } from '@/audio/types'
+import { cutterFor } from '@/audio/files/cutters'
+import { m4aSeconds, trimmed } from '@/audio/files/padding'
+import { openPieces } from '@/audio/files/piecePass'
 import { storedFile } from './audioFolder.web'
+import { floatWav } from '@/audio/files/floatWav'
+import { bytesOf } from './blobBytes.web'
 
-export function openAudioPlatform(): AudioPlatform {
-  const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'interactive' })
-  const platform: AudioPlatform = {
+/** How many long files keep the map of their frames. */
+const KEPT_CUTTERS = 16
+
+async function openFile({ localUri }: Clip) {
+  try {
+    return await storedFile(localUri)
+  } catch (error) {
+    throw (error as DOMException).name === 'NotFoundError' ? new MissingFile() : error
+  }
+}
+
+/** Browsers do not read ADPCM. It is unpacked here, and they resample the result. */
+async function decodeAdpcm(context: BaseAudioContext, bytes: Uint8Array<ArrayBuffer>) {
+  const { default: decodeWav } = await import('@audio/decode-wav')
+  const { channelData, sampleRate } = decodeWav(bytes)
+  return context.decodeAudioData(floatWav(channelData, sampleRate).buffer)
+}
+
+/** `context` is an offline one in the contract suite. */
+export function browserPlatform(
+  context: BaseAudioContext,
+): Omit<AudioPlatform, 'suspend' | 'resume'> {
+  const cutters = new Map<string, Cutter | undefined>()
+
+  const decodeBytes = ({ codec }: Clip, bytes: Uint8Array<ArrayBuffer>) =>
+    codec === 'adpcm' ? decodeAdpcm(context, bytes) : context.decodeAudioData(bytes.buffer)
+
+  async function decode(clip: Clip) {
+    const file = await openFile(clip)
+    const buffer = await decodeBytes(clip, new Uint8Array(await file.arrayBuffer()))
+    if (clip.codec !== 'aac') return buffer
+    return trimmed(context, buffer, { lead: 0, seconds: await m4aSeconds(bytesOf(file), clip) })
+  }
+
+  async function cutterOf(clip: Clip) {
+    const file = await openFile(clip)
+    const key = `${file.name} ${file.lastModified}`
+    const cutter = cutters.get(key) ?? (await cutterFor(bytesOf(file), clip))
+    cutters.delete(key)
+    cutters.set(key, cutter)
+    if (cutters.size > KEPT_CUTTERS) cutters.delete(cutters.keys().next().value!)
+    return cutter
+  }
+
+  return {
     context,
     copiesBuffers: false,
-    suspend: () => context.suspend(),
-    resume: () => context.resume(),
     createGain: (gain) =>
       new GainNode(context, { gain, channelCount: 2, channelCountMode: 'explicit' }),
     onEnded: (source, listener) => void (source.onended = listener),
-    async decode(clip) {
-      const file = await storedFile(clip.localUri).catch(() => Promise.reject(new MissingFile()))
-      return context.decodeAudioData(await file.arrayBuffer())
+    decode,
+    async openStream(host, clip, offset) {
+      const cutter = await cutterOf(clip)
+      if (!cutter) return bufferReel(host, await decode(clip), offset, () => {})
+      return openPieces(host, cutter, (bytes) => decodeBytes(clip, bytes), offset)
     },
-    openStream: async (host, clip, offset) =>
-      bufferReel(host, await platform.decode(clip), offset, () => {}),
   }
-  return platform
+}
+
+export function openAudioPlatform(): AudioPlatform {
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'interactive' })
+  let wanted = true
+  // A page may make sound only after it has been touched, and a remote's tap is no touch.
+  for (const gesture of ['pointerdown', 'pointerup', 'keydown']) {
+    const unlock = () => void (wanted && context.state !== 'running' && context.resume())
+    window.addEventListener(gesture, unlock, { capture: true, passive: true })
+  }
+  return {
+    ...browserPlatform(context),
+    suspend() {
+      wanted = false
+      return context.suspend()
+    },
+    resume() {
+      wanted = true
+      return context.resume()
+    },
+  }
 }

@@ -2,9 +2,10 @@
 import { hash } from '@dr.pogodin/react-native-fs'
 import { Asset } from 'expo-asset'
 import { randomUUID } from 'expo-crypto'
-import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { pace } from '@/lib/pace'
 import { audioDirectory, plainPath, storedUri } from './audioFolder'
+import { bytesAt } from './fileBytes'
 import type { SourceFile } from './fileTypes'
 
 const PROGRESS_EVERY_MS = 200
@@ -42,21 +43,15 @@ type Details = Pick<SourceFile, 'name'> & Partial<Pick<SourceFile, 'folder' | 't
 // Each use makes its own `File`, because moving one changes what it points at.
 export function sourceAt(uri: string, details: Details): SourceFile {
   const { name, folder = null, temporary = false } = details
+  const { size, read } = bytesAt(uri)
   return {
     name,
     folder,
     temporary,
-    size: new File(uri).size,
+    size,
     async read(position, length) {
-      // Reads block JS, and `File.slice` would load the whole file.
       await pace()
-      const handle = new File(uri).open(FileMode.ReadOnly)
-      try {
-        handle.offset = position
-        return handle.readBytes(length)
-      } finally {
-        handle.close()
-      }
+      return read(position, length)
     },
     hash: () => (uri.startsWith('file:') ? hashAt(uri) : hashDocument(uri)),
     async storeAs(storedName, onBytes) {

@@ -1,6 +1,7 @@
 // Reading, hashing and storing files in the browser. Copies run in workers, off the main thread.
 import { Asset } from 'expo-asset'
 import { audioDirectory, storedFile } from './audioFolder.web'
+import { bytesOf } from './blobBytes.web'
 import type { CopyOrder, CopyReport } from './copyWorker.web'
 import type { SourceFile } from './fileTypes'
 
@@ -38,9 +39,7 @@ export const sourceOf = (file: File, folder: string | null = null): SourceFile =
   name: file.name,
   folder,
   temporary: false,
-  size: file.size,
-  read: async (position, length) =>
-    new Uint8Array(await file.slice(position, position + length).arrayBuffer()),
+  ...bytesOf(file),
   hash: () => inWorker({ file }),
   storeAs: (name, onBytes, signal) => inWorker({ file, name }, onBytes, signal),
   lend() {

@@ -16,6 +16,16 @@ class Entry {
   get size() {
     return statSync(this.path).size
   }
+  open() {
+    const content = readFileSync(this.path)
+    return {
+      offset: 0,
+      readBytes(length) {
+        return new Uint8Array(content.subarray(this.offset, (this.offset += length)))
+      },
+      close() {},
+    }
+  }
   async bytes() {
     return new Uint8Array(readFileSync(this.path))
   }
@@ -29,6 +39,11 @@ export const nativeModules = (documents, os) => ({
       get: () => ({ getDevicePreferredSampleRate: () => 48000, isFfmpegEnabled: () => true }),
     },
   },
-  'expo-file-system': { File: Entry, Directory: Entry, Paths: { document: new Entry(documents) } },
+  'expo-file-system': {
+    FileMode: { ReadOnly: 'r' },
+    File: Entry,
+    Directory: Entry,
+    Paths: { document: new Entry(documents) },
+  },
   '@dr.pogodin/react-native-fs': { mkdir: async (path) => mkdirSync(path, { recursive: true }) },
 })

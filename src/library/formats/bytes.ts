@@ -40,3 +40,13 @@ export function joined(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   parts.reduce((at, part) => (whole.set(part, at), at + part.length), 0)
   return whole
 }
+
+/** Skips ID3v2 tags, which some programs stack or put before FLAC. */
+export async function skipTags(file: ByteSource) {
+  for (let at = 0; ;) {
+    const head = await file.read(at, 10)
+    if (head.length < 10 || tagAt(head, 0, 3) !== 'ID3') return at
+    const footer = (head[5] ?? 0) & 0x10 ? 10 : 0
+    at += 10 + footer + head.subarray(6).reduce((size, byte) => size * 128 + (byte & 0x7f), 0)
+  }
+}

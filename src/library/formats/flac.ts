@@ -5,7 +5,7 @@ import { cutAt } from './cutting'
 import { damaged, type Stream } from './types'
 
 /** The signature and the stream's description. */
-const HEAD_LENGTH = 42
+export const HEAD_LENGTH = 42
 const FRAME_HEAD = 16
 /** How far from the end to look for the last frame; a tag with a picture may follow it. */
 const TAILS = [BLOCK, 32 * BLOCK]
@@ -20,10 +20,10 @@ function crc8(bytes: Uint8Array) {
 }
 
 /** What all of a stream's frame headers share: the sync code, rate and sample size. */
-const kindAt = (bytes: Uint8Array, at: number) => viewOf(bytes).getUint32(at) & 0xffff0f0f
+export const kindAt = (bytes: Uint8Array, at: number) => viewOf(bytes).getUint32(at) & 0xffff0f0f
 
 /** The samples up to the end of the frame at `at`, if there is one. */
-function samplesThrough(bytes: Uint8Array, at: number, kind: number, blockSize: number) {
+export function samplesThrough(bytes: Uint8Array, at: number, kind: number, blockSize: number) {
   if (at + 6 > bytes.length || kindAt(bytes, at) !== kind) return
   let cursor = at + 4
   const next = () => bytes[cursor++] ?? 0
@@ -44,7 +44,7 @@ function samplesThrough(bytes: Uint8Array, at: number, kind: number, blockSize: 
   return (countsSamples ? number : number * blockSize) + samples
 }
 
-async function firstFrameOf(file: ByteSource, afterTags: number) {
+export async function firstFrameOf(file: ByteSource, afterTags: number) {
   for (let at = afterTags + 4; ;) {
     const block = viewOf(await file.read(at, 4)).getUint32(0)
     if (block === 0) throw damaged()

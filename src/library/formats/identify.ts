@@ -1,7 +1,7 @@
 // Says what a file is by its content; its name and MIME type count for nothing.
 import { shortened, tidyName } from '@/lib/names'
 import type { ByteSource } from '@/platform/fileTypes'
-import { BLOCK, buffered, tagAt } from './bytes'
+import { BLOCK, buffered, skipTags, tagAt } from './bytes'
 import { readFlac } from './flac'
 import { readM4a } from './m4a'
 import { findFrame, readMp3 } from './mp3'
@@ -39,16 +39,6 @@ const NOT_SOUND: [RegExp, string][] = [
   [/^(PK\x03\x04|Rar!|7z\xbc\xaf)/, 'It is an archive. Unpack it, then add the folder.'],
   [/^(\xef\xbb\xbf)?\s*</, 'It is a web page, not audio. Download it again.'],
 ]
-
-/** Skips ID3v2 tags, which some programs stack or put before FLAC. */
-async function skipTags(file: ByteSource) {
-  for (let at = 0; ;) {
-    const head = await file.read(at, 10)
-    if (head.length < 10 || tagAt(head, 0, 3) !== 'ID3') return at
-    const footer = (head[5] ?? 0) & 0x10 ? 10 : 0
-    at += 10 + footer + head.subarray(6).reduce((size, byte) => size * 128 + (byte & 0x7f), 0)
-  }
-}
 
 async function trueExtension(file: ByteSource, afterTags: number): Promise<Extension> {
   const head = await file.read(afterTags, BLOCK)

@@ -16,7 +16,7 @@ const OTHER_CODECS: Record<string, string> = {
 }
 
 /** The contents of each box of a type, by its path down from `bytes`. */
-function boxes(bytes: Uint8Array, type: string, ...deeper: string[]): Uint8Array[] {
+export function boxes(bytes: Uint8Array, type: string, ...deeper: string[]): Uint8Array[] {
   const found = []
   for (let at = 0, size; at + 8 <= bytes.length; at += size) {
     size = viewOf(bytes).getUint32(at)
@@ -27,7 +27,7 @@ function boxes(bytes: Uint8Array, type: string, ...deeper: string[]): Uint8Array
   return next ? found.flatMap((box) => boxes(box, next, ...rest)) : found
 }
 
-async function readIndex(file: ByteSource) {
+export async function readIndex(file: ByteSource) {
   for (let at = 0, size; at + 8 <= file.size; at += size) {
     const head = await file.read(at, 16)
     size = viewOf(head).getUint32(0)
@@ -40,7 +40,7 @@ async function readIndex(file: ByteSource) {
 }
 
 /** Where each frame starts, and its length. A fragmented file lists none here. */
-function framesOf(table: Uint8Array, fileSize: number) {
+export function framesOf(table: Uint8Array, fileSize: number) {
   const view = (type: string) => boxes(table, type).map(viewOf)[0]
   const [sizes, runs, wideChunks] = [view('stsz'), view('stsc'), view('co64')]
   const chunks = wideChunks ?? view('stco')
@@ -62,7 +62,7 @@ function framesOf(table: Uint8Array, fileSize: number) {
 }
 
 /** The start of AAC's own description, from inside the nested descriptors of `esds`. */
-function aacSetup(entry: Uint8Array) {
+export function aacSetup(entry: Uint8Array) {
   const esds = tagAt(entry, 0, Math.min(256, entry.length)).indexOf('esds')
   let at = esds + 8
   const enter = () => {
@@ -82,7 +82,7 @@ function aacSetup(entry: Uint8Array) {
 }
 
 /** The ADTS header that makes a frame of AAC playable outside its file. */
-function adtsHeader({ rateIndex, layout }: ReturnType<typeof aacSetup>, frameLength: number) {
+export function adtsHeader({ rateIndex, layout }: ReturnType<typeof aacSetup>, frameLength: number) {
   const length = frameLength + 7
   const setup = [0x40 | (rateIndex << 2) | (layout >> 2), (layout << 6) | (length >> 11)]
   return Uint8Array.of(0xff, 0xf1, ...setup, length >> 3, (length << 5) | 0x1f, 0xfc)

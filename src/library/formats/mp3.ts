@@ -47,7 +47,7 @@ export function findFrame(bytes: Uint8Array, from = 0): Frame | undefined {
 }
 
 /** The whole frames in a piece of the file, passing over tags and damage between them. */
-function framesIn(bytes: Uint8Array): Frame[] {
+export function framesIn(bytes: Uint8Array): Frame[] {
   const frames = []
   let frame = findFrame(bytes)
   while (frame && frame.at + frame.length <= bytes.length) {
@@ -61,15 +61,16 @@ function framesIn(bytes: Uint8Array): Frame[] {
 const endOf = (frames: Frame[]) => (frames.at(-1)?.at ?? 0) + (frames.at(-1)?.length ?? 0)
 
 /** The counts in a Xing or Info frame. */
-function declared(head: Uint8Array, { at, samples, channels }: Frame) {
+export function declared(head: Uint8Array, { at, samples, channels }: Frame) {
   const tag = at + 4 + (samples === 1152 ? [17, 32] : [9, 17])[channels - 1]!
   if (!/^(Xing|Info)$/.test(tagAt(head, tag))) return
   const view = viewOf(head)
   if ((view.getUint32(tag + 4) & 3) !== 3) return
   // The encoder's own tag follows, with the silent samples that it added at each end.
   const gaps = /^(LAME|Lav)/.test(tagAt(head, tag + 120)) ? view.getUint32(tag + 140) : 0
-  const padding = ((gaps >> 12) & 0xfff) + (gaps & 0xfff)
-  return { frames: view.getUint32(tag + 8), bytes: view.getUint32(tag + 12), padding }
+  const delay = (gaps >> 12) & 0xfff
+  const padding = delay + (gaps & 0xfff)
+  return { frames: view.getUint32(tag + 8), bytes: view.getUint32(tag + 12), delay, padding }
 }
 
 /** Whether the bit rate is the same throughout, and frames run to the end of the file. */

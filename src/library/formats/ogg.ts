@@ -33,7 +33,7 @@ function pageAt(bytes: Uint8Array, at: number): Page | undefined {
 }
 
 /** The whole pages in a piece of the file. */
-function pagesIn(bytes: Uint8Array): Page[] {
+export function pagesIn(bytes: Uint8Array): Page[] {
   const pages = []
   for (let at = bytes.indexOf(0x4f); at >= 0;) {
     const page = pageAt(bytes, at)
@@ -58,7 +58,7 @@ function describe(packet: Uint8Array) {
 }
 
 /** Finds where the sound starts, after headers that may carry a large picture. */
-async function firstSoundPage(file: ByteSource) {
+export async function firstSoundPage(file: ByteSource) {
   let start = 0
   for (let at = 0; ;) {
     const page = pageAt(await file.read(at, PAGE_HEAD + 255), 0)
@@ -69,7 +69,7 @@ async function firstSoundPage(file: ByteSource) {
   }
 }
 
-async function lastPage(file: ByteSource) {
+export async function lastPage(file: ByteSource) {
   for (const tail of [BLOCK / 2, 2 * BLOCK, 32 * BLOCK]) {
     const pages = pagesIn(await file.read(Math.max(0, file.size - tail), tail))
     const last = pages.filter((page) => page.samples > 0).at(-1)

@@ -16,7 +16,7 @@ const ENCODINGS: Record<number, { codec: Codec; bits: number[] }> = {
   0x11: { codec: 'adpcm', bits: [4] },
 }
 
-async function findChunks(file: ByteSource) {
+export async function findChunks(file: ByteSource) {
   let format: Uint8Array | undefined
   for (let at = 12, seen = 0; at + 8 <= file.size && seen < MOST_CHUNKS; seen++) {
     const head = await file.read(at, 8)
@@ -32,7 +32,7 @@ async function findChunks(file: ByteSource) {
   throw damaged()
 }
 
-function chunk(name: string, parts: Uint8Array[]) {
+export function chunk(name: string, parts: Uint8Array[]) {
   const whole = joined([tagBytes(name), new Uint8Array(4), ...parts])
   viewOf(whole).setUint32(4, whole.length - 8, true)
   return whole
