@@ -30,7 +30,7 @@ export interface VoiceRequest {
   curve?: FadeCurve
   /**
    * Opens now and waits, then starts `overlapMs` before `voice` ends by itself and crossfades with
-   * it at equal power. With no overlap there is no gap. Stopping the waiting voice calls this off.
+   * it at equal power. With no overlap there is no gap. Stopping either voice calls this off.
    */
   after?: { voice: Voice; overlapMs: number }
   /** The sound has begun. Never called before `play` returns, nor for a voice stopped unheard. */

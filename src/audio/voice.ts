@@ -107,8 +107,8 @@ export class GraphVoice implements Voice {
     }
     const when = Math.max(due, soonest)
     leader.overlap = Math.max(0, leader.endsAt - when)
-    if (leader.overlap > 0) leader.planEnd()
     this.start(reel, when, leader.overlap, 'equalPower')
+    if (leader.overlap > 0) leader.planEnd()
   }
 
   private start(reel: Reel, at: Seconds, wantedFadeIn: Seconds, curve: FadeCurve) {

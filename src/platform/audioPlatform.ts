@@ -25,11 +25,14 @@ export function openAudioPlatform(): AudioPlatform {
   const phone = new AudioContext({ sampleRate: SAMPLE_RATE })
   // The library follows the Web Audio API under types of its own.
   const context = phone as unknown as BaseAudioContext
+  let lastSwitch = Promise.resolve()
+  // The library suspends and resumes on a pool of threads, where a later call could finish first.
+  const inTurn = (change: () => Promise<void>) => (lastSwitch = lastSwitch.then(change, change))
   return {
     context,
     copiesBuffers: true,
-    suspend: () => phone.suspend(),
-    resume: () => phone.resume(),
+    suspend: () => inTurn(() => phone.suspend()),
+    resume: () => inTurn(() => phone.resume()),
     createGain(gain) {
       // In any other mode a gain works in its input's buffer, and corrupts a signal that is split.
       const node = new PhoneGain(phone, { gain, channelCount: 2, channelCountMode: 'explicit' })

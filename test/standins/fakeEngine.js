@@ -35,6 +35,7 @@ export function createFakeEngine() {
       voice.reason = reason
       engine.voices = engine.voices.filter((other) => other !== voice)
       void Promise.resolve().then(() => request.onEnd?.(reason))
+      planFollowers()
     }
 
     function planEnd() {
@@ -42,6 +43,10 @@ export function createFakeEngine() {
       voice.endsAt = voice.loop ? Infinity : origin + clip.durationMs
       const reason = voice.state === 'fading' ? 'stopped' : 'finished'
       cancelEnd = at(Math.min(voice.endsAt, stopsAt), () => end(reason))
+      planFollowers()
+    }
+
+    function planFollowers() {
       for (const other of engine.voices) if (other.request.after?.voice === voice) other.planStart()
     }
 
@@ -63,7 +68,9 @@ export function createFakeEngine() {
         if (!isOpen || voice.state !== 'waiting') return
         cancelStart()
         const first = after?.voice
-        if (!first || first.reason === 'finished') return start()
+        if (first?.reason === 'stopped') return end('stopped')
+        if (!first || first.reason) return start()
+        if (first.state === 'fading') return
         const shorterMs = Math.min(clip.durationMs, first.request.clip.durationMs)
         const dueMs = first.endsAt - Math.min(after.overlapMs, shorterMs / 2)
         if (dueMs <= nowMs) start()
