@@ -1,1 +1,1 @@
-export { RecapsScreen as default } from '@/sessions/RecapsScreen'
+export { RecapsScreen as default } from '@/sessions/history/HistoryScreens'

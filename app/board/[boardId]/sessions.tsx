@@ -1,0 +1,1 @@
+export { BoardHistoryScreen as default } from '@/sessions/history/HistoryScreens'

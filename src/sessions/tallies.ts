@@ -1,0 +1,83 @@
+// Reads sums of play events. Each sum is kept, so that a recap or a history opens in the same time
+// however many plays lie behind it.
+import { and, count, eq, lte, max, min, sql } from 'drizzle-orm'
+import { readRows } from '@/db/catalog'
+import { inTurn, type Orm } from '@/db/connection'
+import { boardTallies, playEvents, sessions, sessionTallies } from '@/db/schema/sessions'
+import type { GameSession } from '@/db/tables'
+import { hashOf } from '@/lib/numbers'
+import { figuresOf, ranked, STRETCHES, type Counted, type Figures } from './figures'
+import { recapsOf } from './select'
+import { durationOf, endOf } from './times'
+
+const { sessionId, soundId, soundName, typeName, typeColor, sequence, at } = playEvents
+
+/** Changes whenever other plays would count. */
+export const stampOf = (session: GameSession) =>
+  `${session.id} ${endOf(session)} ${session.playCount}`
+
+function remembered<Sums>(
+  table: typeof sessionTallies,
+  key: { id: string; stamp: string },
+  addUp: (orm: Orm) => Promise<Sums>,
+) {
+  return inTurn(async (orm) => {
+    const [kept] = await orm.select().from(table).where(eq(table.id, key.id))
+    if (kept?.stamp === key.stamp) return JSON.parse(kept.sums) as Sums
+    const sums = await addUp(orm)
+    const row = { ...key, sums: JSON.stringify(sums) }
+    // A full disk, or a session deleted meanwhile, only means adding up again next time.
+    await orm
+      .insert(table)
+      .values(row)
+      .onConflictDoUpdate({ target: table.id, set: row })
+      .catch(() => undefined)
+    return sums
+  })
+}
+
+const playsUntil = (id: string, end: number) => and(eq(sessionId, id), lte(at, end))
+
+export const countPlays = (id: string, end: number) =>
+  inTurn((orm) => orm.$count(playEvents, playsUntil(id, end)))
+
+export function readFigures(session: GameSession): Promise<Figures> {
+  const stretchMs = Math.max(1, durationOf(session)) / STRETCHES
+  const stretch = sql<number>`max(0, min(${STRETCHES - 1},
+    cast((${at} - ${session.startedAt}) * 1.0 / ${stretchMs} as integer)))`.as('stretch')
+  const alike = { soundId, soundName, typeName, typeColor }
+  const order = { first: min(sequence).mapWith(Number), last: max(sequence).mapWith(Number) }
+  return remembered(sessionTallies, { id: session.id, stamp: stampOf(session) }, async (orm) =>
+    figuresOf(
+      await orm
+        .select({ ...alike, ...order, stretch, count: count() })
+        .from(playEvents)
+        .where(playsUntil(session.id, endOf(session)))
+        .groupBy(...Object.values(alike), sql`stretch`),
+    ),
+  )
+}
+
+function readBoardSounds(boardId: string): Promise<Counted[]> {
+  const recaps = recapsOf(readRows(), boardId)
+  if (recaps.length === 0) return Promise.resolve([])
+  const stamp = `${recaps.length} ${hashOf(recaps.map(stampOf).join())}`
+  const first = min(at).mapWith(Number)
+  return remembered(boardTallies, { id: boardId, stamp }, async (orm) =>
+    ranked(
+      await orm
+        .select({ id: soundId, name: soundName, color: typeColor, count: count(), first })
+        .from(sessions)
+        .innerJoin(playEvents, eq(sessionId, sessions.id))
+        .where(and(eq(sessions.boardId, boardId), lte(at, sessions.endedAt)))
+        .groupBy(soundId, soundName, typeColor)
+        .orderBy(max(at)),
+    ),
+  )
+}
+
+/** Every sound of the ended sessions of one board, or of all, the most played first. */
+export async function readCampaignSounds(boardId?: string): Promise<Counted[]> {
+  const boardIds = boardId ? [boardId] : [...readRows().boards.keys()]
+  return ranked((await Promise.all(boardIds.map(readBoardSounds))).flat())
+}
