@@ -5,6 +5,8 @@ import { startServer } from './server'
 
 export { expect }
 
+const TO_THE_INTERNET = /^https?:\/\/(?!127\.|localhost\b|\[::1\])/
+
 export const test = base.extend({
   server: [
     async ({ browserName: _ }, provide) => {
@@ -18,6 +20,9 @@ export const test = base.extend({
   page: async ({ page }, provide) => {
     const errors = []
     page.on('pageerror', (error) => errors.push(error.stack || error.message))
+    page.on('request', (request) => {
+      if (TO_THE_INTERNET.test(request.url())) errors.push(`A request to ${request.url()}`)
+    })
     await page.addInitScript(attachEar)
     await provide(page)
     expect(errors).toEqual([])

@@ -20,6 +20,22 @@ const HARMLESS = {
   // Each is tested for first.
   debug: ['document', 'localStorage'],
   tslib: ['AsyncIterator', 'define'],
+  'is-callable': ['document'],
+  'engine.io-client': [
+    'location',
+    'document',
+    'attachEvent',
+    'addEventListener',
+    'removeEventListener',
+  ],
+  'engine.io-parser': ['Blob', 'FileReader'],
+  'socket.io-client': ['location'],
+  'socket.io-parser': ['Blob', 'File'],
+  // src/remote/wire/nodeGlobals.ts provides it before the server loads.
+  'socket.io': ['Buffer'],
+  'socket.io-adapter': ['Buffer'],
+  // Only for schemas of files.
+  zod: ['File'],
   // Only for blob columns and a query cache, which the app does not have.
   'drizzle-orm': ['Buffer', 'crypto'],
   // Only for streams and archives. The app gives music-metadata a tokenizer and the format.
@@ -33,6 +49,8 @@ const MAY_CONNECT = {
   'in development builds only': ['@expo/devtools', '@expo/metro-runtime'],
   'for server routes, which the app does not have': ['expo-router'],
   'for web addresses, which it is never given': ['react-native-audio-api', 'react-native-svg'],
+  'for a probe that src/platform/discovery.ts turns off': ['@react-native-community/netinfo'],
+  'to the remote host that the user chose': ['engine.io-client'],
   'on behalf of the others': ['whatwg-fetch'],
 }
 

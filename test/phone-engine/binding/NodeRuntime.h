@@ -192,16 +192,16 @@ class NodeRuntime : public Runtime {
   }
 
   static napi_value enter(napi_env env, napi_callback_info info) {
-    napi_value given[8];
+    napi_value self, given[8];
     size_t count = std::size(given);
     void *data;
-    napi_get_cb_info(env, info, &count, given, nullptr, &data);
+    napi_get_cb_info(env, info, &count, given, &self, &data);
     auto &[runtime, body] = *static_cast<Callee *>(data);
     try {
       Value args[std::size(given)];
       for (size_t i = 0; i < count; i++)
         if (runtime.ask(napi_typeof, given[i]) != napi_symbol) args[i] = runtime.fromNode(given[i]);
-      return runtime.toNode(body(runtime, Value(), args, count));
+      return runtime.toNode(body(runtime, runtime.fromNode(self), args, count));
     } catch (const JSError &error) {
       napi_throw(env, runtime.toNode(error.value()));
     } catch (const std::exception &error) {
