@@ -21,6 +21,12 @@
         scrollbar-width: thin;
         scrollbar-color: #80808066 transparent;
       }
+      @media (prefers-reduced-motion) {
+        [aria-modal] *,
+        [role='status'] * {
+          animation-duration: 0s !important;
+        }
+      }
       :focus-visible {
         outline: 2px solid #bd863f;
         outline-offset: -2px;

@@ -1,5 +1,5 @@
 // The browser's sheet is a modal dialog, which brings Escape, a focus trap and focus return.
-import type { ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { createPortal } from 'react-dom'
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { arrival } from './moving'
@@ -9,6 +9,16 @@ export { Fragment as TrayHost } from 'react'
 export { TextInput as TrayAwareInput } from 'react-native'
 
 export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameProps) {
+  // The modal notes where focus was too late when a field in it takes focus by itself.
+  const [opener] = useState(document.activeElement)
+  useEffect(
+    () => () => {
+      const unclaimed = document.activeElement === document.body
+      if (unclaimed && opener instanceof HTMLElement) opener.focus()
+    },
+    [opener],
+  )
+
   const floating = useWindowDimensions().width >= 600
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { hintProps } from '@/platform/hint'
 import { keyProps, type KeyHandler } from '@/platform/keys'
 import { MovingPressable } from '@/platform/moving'
 import { glide, PACE, useCalm } from './motion'
@@ -48,6 +49,7 @@ export function Press(props: PressProps) {
         rest.disabled && styles.disabled,
       ]}
       {...keyProps(handleKey)}
+      {...hintProps(rest.accessibilityHint)}
       {...rest}
     />
   )
