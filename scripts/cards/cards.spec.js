@@ -10,11 +10,12 @@ const night = (system, title, minutes, names, seedNumber) => ({
   system,
   title,
   seed: seedNumber,
+  startedAt: Date.UTC(2026, 9, seedNumber * 9, 19),
   lengthMs: minutes * MINUTE,
   sounds: [...names.split(', '), 'Wind', 'Theme'].map((name, at) => [
     name,
     TYPES[at],
-    Math.round((34 + seedNumber * 3) / (1 + at * 0.7)),
+    Math.round((34 + seedNumber * 3) / (1 + at * (0.25 + ((seedNumber * 3) % 7) * 0.14))),
   ]),
 })
 

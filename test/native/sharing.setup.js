@@ -1,1 +1,4 @@
-jest.mock('expo-sharing', () => ({ ...require('./picker').shareIn }))
+jest.mock('expo-sharing', () => ({
+  ...require('./picker').shareIn,
+  ...require('./outlets').shareOut,
+}))

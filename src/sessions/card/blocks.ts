@@ -1,5 +1,6 @@
 // The card's parts. Each is set from its own top edge, and says how tall it came out.
-import { legibleOn } from '@/lib/colors'
+import { blend, legibleOn } from '@/lib/colors'
+import { within } from '@/lib/numbers'
 import { numberText } from '@/lib/wording'
 import { sum } from '../figures'
 import { durationParts } from '../times'
@@ -116,16 +117,18 @@ export function hero(setting: Setting): Block {
   const unit = { ...bodyFor(word, setting), text: word, color: inks.muted }
   const aside = Math.max(widthOf(count.text, count), widthOf(word, unit))
   const gap = 84
-  const size = Math.min(184, (100 * (ROOM - aside - gap)) / durationRuns(setting, 100).width)
+  // Old-style numerals are short and hang below the line, so they are set larger.
+  const largest = /^(Alegreya|Uncial|Playfair)/.test(faces.numerals) ? 184 : 164
+  const size = Math.min(largest, (100 * (ROOM - aside - gap)) / durationRuns(setting, 100).width)
   const { words, width } = durationRuns(setting, size)
   const left = style.centred ? MIDDLE - (width + gap + aside) / 2 : LEFT
   const beside = style.centred
     ? { x: left + width + gap }
     : ({ x: RIGHT, anchor: 'right' } as const)
-  const baseline = 152
+  const baseline = largest > 164 ? 150 : 158
   const rule = box(left + width + gap / 2, baseline - 108, 2, 116)
   return {
-    height: baseline + 36,
+    height: 194,
     words: [
       ...words.map((run) => ({ ...run, x: left + run.x, baseline })),
       { ...count, ...beside, baseline: baseline - 54 },
@@ -145,7 +148,9 @@ export function topSounds(setting: Setting): Block {
   card.top.forEach(({ name, count }, at) => {
     const tally = `×${numberText(count)}`
     const tallyAt = RIGHT - widthOf(tally, numerals) - 22
-    const lettering = bodyFor(name, setting, 42)
+    const usual = bodyFor(name, setting, 42)
+    const fitting = Math.floor((usual.size * (tallyAt - nameAt)) / widthOf(name, usual))
+    const lettering = { ...usual, size: within(fitting, SMALLEST_TEXT, usual.size) }
     const lines = wrapTo(name, lettering, tallyAt - nameAt, roomy ? 2 : 1)
     const first = block.height + 42
     const baseline = first + (lines.length - 1) * 48
@@ -188,7 +193,10 @@ export function typeSplit(setting: Setting): Block {
     const lettering = bodyFor(share.name, setting)
     const percent = ` ${percentText(share)}`
     const fixed = SWATCH_ROOM + widthOf(percent, lettering)
-    const color = legibleOn(inks.ground, share.color, card.finish === 'dark' ? 3 : 4)
+    const color =
+      card.finish === 'dark'
+        ? blend(blend(share.color, inks.muted, 0.25), inks.ground, 0.12)
+        : legibleOn(inks.ground, share.color, 4.2)
     return { ...share, color, lettering, percent, fixed, wide: widthOf(share.name, lettering) }
   })
 
@@ -223,8 +231,8 @@ export function typeSplit(setting: Setting): Block {
     const x = left + sum(widths.slice(0, column)) + gap * column
     const baseline = 86 + Math.floor(at / columns) * 50
     const text = cutTo(name, lettering, cap) + percent
-    const paths = [box(barAt, 22, length, 14), style.swatch([x + 10, baseline - 13])]
-    block.marks.push(fill(paths, color, { opacity: 0.88 }))
+    const paths = [box(barAt, 24, length, 11), style.swatch([x + 10, baseline - 13])]
+    block.marks.push(fill(paths, color))
     block.words.push({ ...lettering, text, color: inks.muted, x: x + SWATCH_ROOM, baseline })
     block.height = baseline + 12
     barAt += length + seam

@@ -107,7 +107,11 @@ function ornament(scene: Scene) {
         (0.2 + (levels[at] ?? 0)) * Math.exp(-((distance(bent, [stopX, stopY + 40]) / 112) ** 2)),
       0,
     )
-    const shore = Math.min(1, Math.min(x, y, width - 8 - x, height - 8 - y) / 70)
+    const [across, down] = [
+      (bent[0] * 2) / (width - 30) - 1.03,
+      (bent[1] * 2 - 22) / (height - 30) - 1,
+    ]
+    const shore = 1 - across ** 8 - down ** 4
     const value = hills * Math.sin((Math.max(0, shore) * Math.PI) / 2)
     heights.set(x * 4096 + y, value)
     return value

@@ -73,13 +73,13 @@ function ornament(scene: Scene) {
   const foot = height - 34
   const peaks = levels.map((level, at) => ({
     x: 56 + ((width - 112) * at) / (PEAKS - 1) + (random() - 0.5) * 20,
-    tall: 26 + random() * 12 + level * (foot - 84),
+    tall: foot * (0.1 + random() * 0.07) + level * (foot * 0.83 - 42),
   }))
-  const highest = peaks[busiest(levels)] ?? { x: width / 2, tall: 40 }
+  const highest = peaks[busiest(levels)] ?? { x: width / 2, tall: foot * 0.3 }
   const radius = Math.min(58, height / 5.5)
   const sun: Point = [
     within(highest.x + 44, 90, width - 90),
-    Math.max(radius + 24, foot - highest.tall + 22),
+    Math.max(radius + 30, foot - highest.tall + 22),
   ]
   const rays = times(36, (ray) =>
     line(polar(sun, radius + 8, ray / 36), polar(sun, radius + (ray % 2 ? 15 : 24), ray / 36)),

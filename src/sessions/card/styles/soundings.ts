@@ -43,7 +43,10 @@ function tentacle(root: Point, length: number, lean: number, { inks }: Scene): M
     }
   })
   const edge = (way: number) =>
-    spine.map(({ spot: at, side, girth }) => polar(at, girth * way, side))
+    spine.map(({ spot: at, side, girth }, step): Point => {
+      const [x, y] = polar(at, girth * way, side)
+      return [x, step === 0 ? root[1] + 3 : Math.min(y, root[1] + 3)]
+    })
   const suckers = spine
     .filter((_, step) => step % 3 === 2 && step < 50)
     .map(({ spot: at, side, girth }) => oval(polar(at, girth * 0.42, side), girth * 0.3))

@@ -44,7 +44,8 @@ function ornament({ width, height, inks, random, levels, onParchment }: Scene) {
 
   levels(WINDOWS).forEach((level, at) => {
     const x = (at + 0.5) * bay
-    const tall = 96 + level * (sill - 116)
+    const least = Math.max(96, sill * 0.4)
+    const tall = least + level * (sill - least - 24)
     const lit = level >= 0.55
     const top = sill - tall
     const glass = lancet(x, sill, half, tall)
@@ -61,14 +62,20 @@ function ornament({ width, height, inks, random, levels, onParchment }: Scene) {
         fill(halo, BLOOD.bright, { fade: 'out', opacity: onParchment ? 0.16 : 0.34 * level }),
       )
       drips.push(
-        ...[-18, 2, 19].map((aside) => drip(x + aside, sill + 9, 19 + random() * 17 * level)),
+        ...[-18, 2, 19].map((aside) =>
+          drip(x + aside + random() * 8 - 4, sill + 9, 19 + random() ** 2 * 24),
+        ),
       )
       panes.push(
         fill(glass, BLOOD.deep),
         fill(glass, BLOOD.bright, { fade: 'down', opacity: level }),
       )
     } else {
-      panes.push(fill(glass, BLOOD.deep, { opacity: level * (onParchment ? 0.5 : 0.8) }))
+      panes.push(
+        fill(glass, onParchment ? lead : BLOOD.deep, {
+          opacity: level * (onParchment ? 0.4 : 0.8),
+        }),
+      )
     }
     const bars = lit ? lead : stone
     panes.push(
