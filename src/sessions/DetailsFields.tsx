@@ -93,7 +93,7 @@ export function DetailsFields({ form, boardName }: Props) {
       {form.system === 'other' && (
         <Field label="System name" placeholder="Homebrew" {...form.name} />
       )}
-      <Field label="Session title" placeholder={`Optional: ${boardName}`} {...form.title} />
+      <Field label="Session title" placeholder={`${boardName} (optional)`} {...form.title} />
     </>
   )
 }

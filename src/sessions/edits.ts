@@ -15,8 +15,9 @@ function addUpAhead({ id, boardId }: GameSession) {
 export async function setEnd(session: GameSession, endedAt: number, values?: Values<'sessions'>) {
   const playCount = await countPlays(session.id, endedAt).catch(saveFailed.emit)
   if (playCount === undefined) return false
+  const lastAliveAt = Math.max(session.lastAliveAt, endedAt)
   const stored = await save([
-    patch('sessions', session.id, { ...values, state: 'ended', endedAt, playCount }),
+    patch('sessions', session.id, { ...values, state: 'ended', endedAt, lastAliveAt, playCount }),
   ])
   if (stored) addUpAhead(session)
   return stored

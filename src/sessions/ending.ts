@@ -39,17 +39,12 @@ async function end(session: GameSession, ending: Ending): Promise<boolean> {
   }
   const latest = (await storePlays()) && recordingOf(readRows())
   if (!latest) return false
-  if (!(await setEnd(latest, ending(latest), { lastAliveAt: aliveUntil(latest, ending) }))) {
-    return false
-  }
+  if (!(await setEnd(latest, ending(latest)))) return false
   stopRecording()
   feel('done')
   router.push(`/recap/${session.id}`)
   return true
 }
-
-const aliveUntil = (session: GameSession, ending: Ending) =>
-  Math.max(session.lastAliveAt, ending(session))
 
 const lullText = (session: GameSession, since: number) =>
   `The last touch was on ${momentText(session, since)}, ` +
@@ -62,11 +57,11 @@ export async function askToEnd(session: GameSession) {
     const answer = await ask({
       overline,
       title: 'Was this session left running?',
-      message: lullText(session, since),
-      answers: { 'End at last touch': 'main', 'End now': 'plain', ...KEEP },
+      message: `${lullText(session, since)} End it there, or count the time up to now.`,
+      answers: { 'End at last touch': 'main', End: 'plain', ...KEEP },
     })
     if (answer === 'End at last touch') await end(session, () => since)
-    if (answer === 'End now') await end(session, sessionNow)
+    if (answer === 'End') await end(session, sessionNow)
     return
   }
   const confirmed =

@@ -11,7 +11,7 @@ import { playStarted, type Play } from '@/playback/live'
 import { holdSystemSession } from '@/playback/systemSession'
 import { recapsOf, recordingOf } from './select'
 import type { SessionDetails } from './systems'
-import { lastTouch, noteTouch, watchTouchesFrom } from './touch'
+import { lastTouch, watchTouchesFrom } from './touch'
 
 export const HEARTBEAT_MS = 30_000
 
@@ -53,9 +53,10 @@ const storeHeartbeat = () => void (storing = storing.then(storeNow))
 function recordPlay(play: Play) {
   const session = recordingOf(readRows())
   if (!session) return
-  unstored.push({ ...play, sessionId: session.id, at: sessionNow(session) })
+  const at = sessionNow(session)
+  unstored.push({ ...play, sessionId: session.id, at })
   // A track may have followed on by itself, but somebody started a tile.
-  if (play.playerId) noteTouch()
+  if (play.playerId) watchTouchesFrom(at)
   void storePlays()
 }
 

@@ -66,7 +66,7 @@ test('acceptance checks 6, 7 and 8: a session is recorded, summed up, saved and 
   await find('timer', /6 plays$/)
   passTime(2 * HOUR + onlySession().startedAt - Date.now())
   await press('End Session')
-  await press('End now')
+  await press('End')
   await find(
     'img',
     /Pathfinder.* 2 hours, 6 plays\. 1\. Bell, 2 plays\. 2\. Door.* SFX 67% \/ Music 33%$/,

@@ -9,6 +9,7 @@ let lull = { from: 0, until: 0 }
 
 export const lastTouch = () => touchedAt
 
+/** The game was going on at `at`, so no lull before it matters. */
 export function watchTouchesFrom(at: number) {
   touchedAt = at
   lull = { from: 0, until: 0 }
@@ -17,11 +18,7 @@ export function watchTouchesFrom(at: number) {
 /** The user touched the screen, pressed a key or used a remote. */
 export function noteTouch() {
   const now = Date.now()
-  if (now - touchedAt >= HOUR_MS) {
-    // A glance at the screen in the night does not make the evening's lull a new one.
-    const glance = touchedAt - lull.until < WAY_TO_END_MS
-    lull = { from: glance ? lull.from : touchedAt, until: now }
-  }
+  if (now - touchedAt >= HOUR_MS) lull = { from: touchedAt, until: now }
   touchedAt = Math.max(touchedAt, now)
 }
 

@@ -105,7 +105,9 @@ export function useCardExport() {
 }
 
 export async function copyAsText(content: CardContent) {
-  const { setStringAsync } = await import('expo-clipboard')
-  if (await setStringAsync(linesOf(content).join('\n'))) notify('Recap copied as text.')
+  const copied = await import('expo-clipboard')
+    .then(({ setStringAsync }) => setStringAsync(linesOf(content).join('\n')))
+    .catch(() => false)
+  if (copied) notify('Recap copied as text.')
   else notifyProblem('The recap was not copied: the clipboard is blocked.')
 }
