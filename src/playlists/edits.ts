@@ -6,7 +6,7 @@ import { NAME_LIMITS } from '@/db/defaults'
 import { inOrder, playlistsOf, tracksOf } from '@/db/select'
 import type { AudioFile, PlaylistTrack } from '@/db/tables'
 import { moved } from '@/lib/lists'
-import { copyName } from '@/lib/names'
+import { copyName, searchKey } from '@/lib/names'
 
 export const renamePlaylist = (playlistId: string, name: string) =>
   save([patch('playlists', playlistId, { name })])
@@ -57,37 +57,35 @@ export const restoreTrack = (track: PlaylistTrack, index: number) =>
     return [put('tracks', [track]), inOrder('tracks', tracks)]
   })
 
-export type TrackOrder = (
-  first: { track: PlaylistTrack; file: AudioFile },
-  second: { track: PlaylistTrack; file: AudioFile },
-) => number
+/** What a track is sorted by, least first. */
+export type TrackOrder = (file: AudioFile, track: PlaylistTrack) => string | number
 
-/** Pads numbers, so that "Battle 2" comes before "Battle 10" with every engine's collation. */
-const naturalKey = (name: string) => name.replace(/\d+/g, (digits) => digits.padStart(12, '0'))
-const naturally = (a: string, b: string) => naturalKey(a).localeCompare(naturalKey(b))
-const pathOf = (file: AudioFile) => `${file.sourceFolder ?? ''}/${file.sourceName}`
+/** Pads numbers, so that "Battle 2" comes before "Battle 10". */
+const naturalKey = (name: string) =>
+  searchKey(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'))
 
 export const TRACK_ORDERS = {
-  name: (a, b) => naturally(a.file.displayName, b.file.displayName),
+  name: (file) => naturalKey(file.displayName),
   // Names lose their leading track numbers on import, so this is an album's own order.
-  fileName: (a, b) => naturally(pathOf(a.file), pathOf(b.file)),
-  length: (a, b) => a.file.durationMs - b.file.durationMs,
-  reverse: (a, b) => b.track.position - a.track.position,
+  fileName: (file) => naturalKey(`${file.sourceFolder ?? ''}/${file.sourceName}`),
+  length: (file) => file.durationMs,
+  reverse: (_file, track) => -track.position,
 } satisfies Record<string, TrackOrder>
 
 /** The order that `tracks` are in now, to go back to. Tracks added since come last. */
 export function orderLike(tracks: readonly PlaylistTrack[]): TrackOrder {
   const places = new Map(tracks.map(({ id }, index) => [id, index]))
-  const placeOf = ({ id }: PlaylistTrack) => places.get(id) ?? tracks.length
-  return (a, b) => placeOf(a.track) - placeOf(b.track)
+  return (_file, { id }) => places.get(id) ?? tracks.length
 }
 
 export const sortTracks = (playlistId: string, order: TrackOrder) =>
   save((catalog) => {
-    const entries = tracksOf(catalog, playlistId).flatMap((track) => {
-      const file = catalog.audioFiles.get(track.audioFileId)
-      return file ? [{ track, file }] : []
-    })
-    const sorted = entries.sort(order).map(({ track }) => track)
+    const sorted = tracksOf(catalog, playlistId)
+      .flatMap((track) => {
+        const file = catalog.audioFiles.get(track.audioFileId)
+        return file ? [{ track, key: order(file, track) }] : []
+      })
+      .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+      .map(({ track }) => track)
     return [inOrder('tracks', sorted)]
   })
