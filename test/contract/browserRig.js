@@ -1,9 +1,12 @@
 // The contract's rig inside a page: the real graph on an offline context, cranked by hand.
 import { createEngine } from '@/audio/graph'
+import { SHELF_LIMITS } from '@/audio/shelf'
 import { audioDirectory } from '@/platform/audioFolder.web'
 import { browserPlatform } from '@/platform/audioPlatform.web'
 import { RATE } from '../sound/make'
+import { rms } from '../sound/measure'
 import { CASES, MODES } from './cases'
+import { clipOf, play } from './checks'
 
 const STEP_FRAMES = 1024
 const LONGEST_CASE_SECONDS = 30
@@ -45,7 +48,7 @@ Object.assign(AudioNode.prototype, {
 
 window.setTimeout = window.setInterval = window.requestAnimationFrame = () => 0
 
-export function openRig(mode) {
+function openRig(limits) {
   const context = new OfflineAudioContext(2, LONGEST_CASE_SECONDS * RATE, RATE)
   const speaker = new ChannelSplitterNode(context, { numberOfOutputs: 2 })
   const ear = new AnalyserNode(context, { fftSize: STEP_FRAMES })
@@ -60,7 +63,7 @@ export function openRig(mode) {
   }
 
   return {
-    engine: createEngine(platform, MODES[mode]),
+    engine: createEngine(platform, limits),
     async store(name, bytes) {
       const handle = await (await audioDirectory()).getFileHandle(name, { create: true })
       await new Blob([bytes]).stream().pipeTo(await handle.createWritable())
@@ -83,4 +86,18 @@ export function openRig(mode) {
   }
 }
 
-export const runCase = (name, mode) => CASES[name](openRig(mode))
+export const runCase = (name, mode) => CASES[name](openRig(MODES[mode]))
+
+/** Plays the end of a sample file decoded whole and streamed, and says how the two differ. */
+export async function compareEnding(name, facts) {
+  const heard = []
+  for (const limits of [{ ...SHELF_LIMITS, waitMs: Infinity }, MODES.streamed]) {
+    const rig = openRig(limits)
+    const clip = await clipOf(rig, await rig.carried(name), facts)
+    const voice = play(rig, clip, { offsetMs: Math.max(0, clip.durationMs - 2500), gain: 0.5 })
+    const samples = await rig.render(Math.min(2.5, clip.durationMs / 1000) + 0.3)
+    heard.push({ level: rms(samples), events: voice.events })
+  }
+  const [whole, streamed] = heard
+  return { events: [whole.events, streamed.events], levelRatio: (streamed.level + 1e-5) / (whole.level + 1e-5) }
+}
