@@ -2,7 +2,7 @@
 import { File } from 'expo-file-system'
 import { AudioContext, GainNode as PhoneGain } from 'react-native-audio-api'
 import type { AudioScheduledSourceNode as PhoneSource } from 'react-native-audio-api'
-import { m4aSeconds, mp3Extent, trimmed, type Extent } from '@/audio/files/padding'
+import { decodedM4aExtent, mp3Extent, trimmed, type Extent } from '@/audio/files/padding'
 import { MissingFile, SAMPLE_RATE, type AudioPlatform } from '@/audio/platform'
 import type { Clip } from '@/audio/types'
 import { storedUri } from './audioFolder'
@@ -18,7 +18,7 @@ function uriOf({ localUri }: Clip) {
 /** The phone's decoders leave in all of an MP3's padding, and what follows the sound in an M4A. */
 async function extentOf(uri: string, clip: Clip): Promise<Extent | undefined> {
   if (clip.codec === 'mp3') return mp3Extent(bytesAt(uri), clip)
-  if (clip.codec === 'aac') return { lead: 0, seconds: await m4aSeconds(bytesAt(uri), clip) }
+  if (clip.codec === 'aac') return decodedM4aExtent(bytesAt(uri), clip)
 }
 
 export function openAudioPlatform(): AudioPlatform {

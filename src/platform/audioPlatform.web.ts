@@ -5,7 +5,7 @@ import { MissingFile, SAMPLE_RATE, type AudioPlatform } from '@/audio/platform'
 import { bufferReel } from '@/audio/reels'
 import type { Clip } from '@/audio/types'
 import { cutterFor } from '@/audio/files/cutters'
-import { m4aSeconds, trimmed } from '@/audio/files/padding'
+import { decodedM4aExtent, trimmed } from '@/audio/files/padding'
 import { openPieces } from '@/audio/files/piecePass'
 import { storedFile } from './audioFolder.web'
 import { floatWav } from '@/audio/files/floatWav'
@@ -42,7 +42,7 @@ export function browserPlatform(
     const file = await openFile(clip)
     const buffer = await decodeBytes(clip, new Uint8Array(await file.arrayBuffer()))
     if (clip.codec !== 'aac') return buffer
-    return trimmed(context, buffer, { lead: 0, seconds: await m4aSeconds(bytesOf(file), clip) })
+    return trimmed(context, buffer, await decodedM4aExtent(bytesOf(file), clip))
   }
 
   async function cutterOf(clip: Clip) {

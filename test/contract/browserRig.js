@@ -99,5 +99,8 @@ export async function compareEnding(name, facts) {
     heard.push({ level: rms(samples), events: voice.events })
   }
   const [whole, streamed] = heard
-  return { events: [whole.events, streamed.events], levelRatio: (streamed.level + 1e-5) / (whole.level + 1e-5) }
+  return {
+    events: [whole.events, streamed.events],
+    levelRatio: (streamed.level + 1e-5) / (whole.level + 1e-5),
+  }
 }

@@ -13,6 +13,7 @@ const bundle = (entry) =>
     write: false,
     globalName: 'rigged',
     resolveExtensions: ['.web.ts', '.ts', '.js'],
+    alias: { 'expo-asset': require.resolve('./asset') },
     inject: [require.resolve('./buffer')],
     tsconfigRaw: { compilerOptions: { paths: { '@/*': ['./src/*'] } } },
   })

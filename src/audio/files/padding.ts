@@ -96,9 +96,12 @@ export function m4aExtent(index: Uint8Array, clip: Clip): Extent {
   return { lead, seconds: trusted(rest - edited > 1 / movieRate ? edited : rest, clip) }
 }
 
-/** The length of the sound in an M4A file. Decoders skip its lead, but not the padding after it. */
-export const m4aSeconds = async (file: ByteSource, clip: Clip) =>
-  m4aExtent(await readIndex(file), clip).seconds
+/** Where the sound lies in a decoded M4A file. Decoders skip the lead, unless it is fragmented. */
+export async function decodedM4aExtent(file: ByteSource, clip: Clip): Promise<Extent> {
+  const index = await readIndex(file)
+  const extent = m4aExtent(index, clip)
+  return ticksIn(soundTrackOf(index).table) > 0 ? { ...extent, lead: 0 } : extent
+}
 
 export function trimmed(context: BaseAudioContext, buffer: AudioBuffer, { lead, seconds }: Extent) {
   const { sampleRate, numberOfChannels } = buffer

@@ -9,8 +9,8 @@ encode() {
 }
 encode 44100 -b:a 48k chord.mp3
 encode 48000 -q:a 7 chord-48k.mp3
-encode 44100 -b:a 48k chord.m4a
-encode 44100 -b:a 48k -movflags dash+delay_moov -frag_duration 2000000 chord-fragments.m4a
+encode 44100 -b:a 96k -aac_pns 0 -aac_tns 0 chord.m4a
+encode 44100 -b:a 96k -aac_pns 0 -aac_tns 0 -movflags dash+delay_moov -frag_duration 2000000 chord-fragments.m4a
 encode 44100 -c:a libvorbis chord.ogg
 encode 48000 -c:a libopus -b:a 40k chord-opus.ogg
 encode 44100 -sample_fmt s16 -compression_level 12 chord.flac
