@@ -63,7 +63,7 @@ function Controls({ hasBoard }: { hasBoard: boolean }) {
   })
   return (
     <View style={styles.bar}>
-      {hasBoard && <RemoteEffects />}
+      <View style={styles.effects}>{hasBoard && <RemoteEffects />}</View>
       <View style={styles.transport}>
         {playlistId && <GlyphButton label="Previous" {...skip('previous')} />}
         {playlistId && <GlyphButton label="Next" {...skip('next')} />}
@@ -133,5 +133,6 @@ const useStyles = themed((paint) => ({
     borderColor: paint.hairline,
     backgroundColor: paint.well,
   },
+  effects: { width: 92, flexDirection: 'row' },
   transport: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
 }))
