@@ -1,5 +1,5 @@
 // The card's parts. Each is set from its own top edge, and says how tall it came out.
-import { blend, legibleOn } from '@/lib/colors'
+import { blend, contrast, legibleOn } from '@/lib/colors'
 import { within } from '@/lib/numbers'
 import { numberText } from '@/lib/wording'
 import { sum } from '../figures'
@@ -51,6 +51,10 @@ const bodyFor = (text: string, { faces }: Setting, size = SMALLEST_TEXT): Letter
   const face = faceFor(text, faces.body, 'Alegreya_500Medium')
   return { face, size: /^(Alegreya|IMFell)/.test(face) ? size + 4 : size }
 }
+
+/** Old-style numerals are short and hang below the line, so they are set larger. */
+const hasShortNumerals = ({ numerals }: Look['faces']) =>
+  /^(Alegreya|Uncial|Playfair)/.test(numerals)
 
 const aligned = ({ style }: Setting) =>
   style.centred ? ({ x: MIDDLE, anchor: 'center' } as const) : { x: LEFT }
@@ -117,15 +121,14 @@ export function hero(setting: Setting): Block {
   const unit = { ...bodyFor(word, setting), text: word, color: inks.muted }
   const aside = Math.max(widthOf(count.text, count), widthOf(word, unit))
   const gap = 84
-  // Old-style numerals are short and hang below the line, so they are set larger.
-  const largest = /^(Alegreya|Uncial|Playfair)/.test(faces.numerals) ? 184 : 164
+  const largest = hasShortNumerals(faces) ? 184 : 164
   const size = Math.min(largest, (100 * (ROOM - aside - gap)) / durationRuns(setting, 100).width)
   const { words, width } = durationRuns(setting, size)
   const left = style.centred ? MIDDLE - (width + gap + aside) / 2 : LEFT
   const beside = style.centred
     ? { x: left + width + gap }
     : ({ x: RIGHT, anchor: 'right' } as const)
-  const baseline = largest > 164 ? 150 : 158
+  const baseline = hasShortNumerals(faces) ? 150 : 158
   const rule = box(left + width + gap / 2, baseline - 108, 2, 116)
   return {
     height: 194,
@@ -140,7 +143,7 @@ export function hero(setting: Setting): Block {
 
 export function topSounds(setting: Setting): Block {
   const { card, style, faces, inks, roomy } = setting
-  const numerals = { face: faces.numerals, size: 42 }
+  const numerals = { face: faces.numerals, size: hasShortNumerals(faces) ? 46 : 42 }
   const ranks = card.top.map((_, at) => style.rank(at + 1))
   const nameAt = LEFT + Math.max(0, ...ranks.map((rank) => widthOf(rank, numerals))) + 24
   const block: Block = { height: 0, words: [], marks: [] }
@@ -176,8 +179,8 @@ export function topSounds(setting: Setting): Block {
   return block
 }
 
-/** The accent where it is small, and needs more contrast than the duration does. */
-const small = ({ ground, accent }: Inks) => legibleOn(ground, accent)
+/** Blood red on black is clear in the duration, but not in small text. */
+const small = ({ ground, accent, ink }: Inks) => (contrast(ground, accent) < 4.5 ? ink : accent)
 
 const [SWATCH_ROOM, COLUMN_GAP] = [34, 30]
 

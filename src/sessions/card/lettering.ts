@@ -37,7 +37,8 @@ export function widthOf(text: string, { face, size, spacing = 0 }: Lettering): n
 export function faceFor(text: string, face: Face, standIn: Face): Face {
   const letters = [...splitGraphemes(text)].filter((letter) => !PICTURE.test(letter))
   const hasAll = (each: Face) => letters.every((letter) => widthsIn(each).has(letter))
-  return [face, standIn].find(hasAll) ?? 'Inter_500Medium'
+  // Alegreya stands in for the serif faces only.
+  return (face.startsWith('Chakra') ? [face] : [face, standIn]).find(hasAll) ?? 'Inter_500Medium'
 }
 
 /** How far the baseline lies below the middle of its line. */

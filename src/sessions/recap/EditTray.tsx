@@ -31,6 +31,7 @@ function EditTray({ session, boardName, onClose }: Props) {
   const [hours, setHours] = useState(String(length.h))
   const [minutes, setMinutes] = useState(String(length.m))
   const [busy, setBusy] = useState(false)
+  const [openings, setOpenings] = useState(0)
   const { endedAt, problem } = typedEnd(session, hours, minutes, sessionNow(session))
 
   const finish = async () => {
@@ -46,12 +47,14 @@ function EditTray({ session, boardName, onClose }: Props) {
       form.name.value !== (session.systemOtherName ?? '') ||
       endedAt !== endOf(session)
     if (!typed || (await confirmLoss('Discard your changes?', 'They are not saved.', 'Discard'))) {
-      onClose()
+      return onClose()
     }
+    // On a phone the sheet has already slid away, and a new key brings it back.
+    setOpenings(openings + 1)
   }
 
   return (
-    <Tray overline={boardName} title="Edit session" onClose={() => void leave()}>
+    <Tray key={openings} overline={boardName} title="Edit session" onClose={() => void leave()}>
       <DetailsFields form={form} boardName={boardName} />
       <Part title="End time">
         <View style={styles.pair}>
