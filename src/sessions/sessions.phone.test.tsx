@@ -1,13 +1,14 @@
 import { fireEvent, waitFor } from '@testing-library/react-native'
 import { PixelRatio } from 'react-native'
 import { act, createWorld, find, findText, openApp, press, screen, type } from '@test/app'
+import { openWorld } from '@test/catalog'
 import { outlets, pictureAt } from '@test/native/outlets'
 import { addNight, HOUR, MINUTE } from '@test/nights'
 import { tone } from '@test/sound/make'
 import { fakeEngine } from '@test/standins/fakeEngine'
 import { readRows, save } from '@/db/catalog'
 import { drop, patch } from '@/db/changes'
-import { setEnd } from './edits'
+import { removeSession, setEnd } from './edits'
 import { HEARTBEAT_MS, stopRecording } from './recorder'
 import { readCampaignSounds, readFigures } from './tallies'
 
@@ -66,7 +67,8 @@ test('acceptance checks 6, 7 and 8: a session is recorded, summed up, saved and 
   await find('timer', /6 plays$/)
   passTime(2 * HOUR + onlySession().startedAt - Date.now())
   await press('End Session')
-  await press('End')
+  const confirm = await screen.findByLabelText('End', {}, PATIENCE)
+  await act(async () => fireEvent.press(confirm))
   await find(
     'img',
     /Pathfinder.* 2 hours, 6 plays\. 1\. Bell, 2 plays\. 2\. Door.* SFX 67% \/ Music 33%$/,
@@ -154,4 +156,23 @@ test('moving the end leaves later plays out of every figure, and back in', async
     expect([onlySession().playCount, figures.plays, campaign]).toEqual([plays, plays, plays])
   }
   expect(early).toBeLessThan(102)
+})
+
+test('a campaign’s sounds follow sessions that are added and deleted', async () => {
+  const world = createWorld()
+  const board = world.board()
+  const first = addNight(world, board)
+  const second = addNight(world, board, {
+    seed: 2,
+    state: 'recording',
+    sounds: [['Thunder', 'SFX', 40]],
+  })
+  await openWorld(world)
+  const leaders = async () =>
+    (await readCampaignSounds()).slice(0, 2).map(({ name, count }) => `${name} ${count}`)
+  expect(await leaders()).toEqual(['Sword clash 31', 'Tavern crowd 18'])
+  await setEnd(second, second.lastAliveAt)
+  expect(await leaders()).toEqual(['Thunder 52', 'Sword clash 31'])
+  await removeSession(first)
+  expect(await leaders()).toEqual(['Thunder 40'])
 })

@@ -1,6 +1,6 @@
 // Reads sums of play events. Each sum is kept, so that a recap or a history opens in the same time
 // however many plays lie behind it.
-import { and, count, eq, lte, max, min, sql } from 'drizzle-orm'
+import { and, count, eq, inArray, lte, max, min, sql } from 'drizzle-orm'
 import { readRows } from '@/db/catalog'
 import { inTurn, type Orm } from '@/db/connection'
 import { boardTallies, playEvents, sessions, sessionTallies } from '@/db/schema/sessions'
@@ -19,12 +19,15 @@ export const stampOf = (session: GameSession) =>
 function remembered<Sums>(
   table: typeof sessionTallies,
   key: { id: string; stamp: string },
-  addUp: (orm: Orm) => Promise<Sums>,
+  addUp: (orm: Orm, stale?: { stamp: string; sums: Sums }) => Promise<Sums>,
 ) {
   return inTurn(async (orm) => {
-    const [kept] = await orm.select().from(table).where(eq(table.id, key.id))
-    if (kept?.stamp === key.stamp) return JSON.parse(kept.sums) as Sums
-    const sums = await addUp(orm)
+    const [found] = await orm.select().from(table).where(eq(table.id, key.id))
+    const kept = found && { stamp: found.stamp, sums: JSON.parse(found.sums) as Sums }
+    if (kept?.stamp === key.stamp) return kept.sums
+    // Grouping thousands of plays would otherwise go through a temporary file.
+    await orm.run(sql`PRAGMA temp_store = MEMORY`)
+    const sums = await addUp(orm, kept)
     const row = { ...key, sums: JSON.stringify(sums) }
     // A full disk, or a session deleted meanwhile, only means adding up again next time.
     await orm
@@ -58,21 +61,38 @@ export function readFigures(session: GameSession): Promise<Figures> {
   )
 }
 
+const stampOfAll = (recaps: readonly GameSession[]) =>
+  `${recaps.length} ${hashOf(recaps.map(stampOf).join())}`
+
 function readBoardSounds(boardId: string): Promise<Counted[]> {
   const recaps = recapsOf(readRows(), boardId)
   if (recaps.length === 0) return Promise.resolve([])
-  const stamp = `${recaps.length} ${hashOf(recaps.map(stampOf).join())}`
   const first = min(at).mapWith(Number)
-  return remembered(boardTallies, { id: boardId, stamp }, async (orm) =>
-    ranked(
-      await orm
+  return remembered<Counted[]>(
+    boardTallies,
+    { id: boardId, stamp: stampOfAll(recaps) },
+    async (orm, stale) => {
+      // Usually sessions have only been added since, and only their plays need reading.
+      const older = stale ? recaps.slice(-parseInt(stale.stamp, 10)) : []
+      const known = stale?.stamp === stampOfAll(older) ? stale.sums : null
+      const unread = known ? recaps.slice(0, -older.length) : recaps
+      const added = await orm
         .select({ id: soundId, name: soundName, color: typeColor, count: count(), first })
         .from(sessions)
         .innerJoin(playEvents, eq(sessionId, sessions.id))
-        .where(and(eq(sessions.boardId, boardId), lte(at, sessions.endedAt)))
+        .where(
+          and(
+            inArray(
+              sessions.id,
+              unread.map(({ id }) => id),
+            ),
+            lte(at, sessions.endedAt),
+          ),
+        )
         .groupBy(soundId, soundName, typeColor)
-        .orderBy(max(at)),
-    ),
+        .orderBy(max(at))
+      return ranked([...(known ?? []), ...added])
+    },
   )
 }
 
