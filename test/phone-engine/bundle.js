@@ -48,7 +48,7 @@ export async function bundleForPhone(entry, mutations) {
     write: false,
     format: 'cjs',
     platform: 'neutral',
-    mainFields: ['react-native', 'module', 'main'],
+    mainFields: ['react-native', 'browser', 'main'],
     conditions: ['react-native'],
     resolveExtensions: ['.native.ts', '.native.tsx', '.ts', '.tsx', '.js', '.json'],
     supported: { 'dynamic-import': false },

@@ -31,9 +31,9 @@ class Entry {
   }
 }
 
-export const nativeModules = (documents, os) => ({
+export const nativeModules = (documents) => ({
   'react-native': {
-    Platform: { OS: os, select: (choices) => choices[os] ?? choices.default },
+    Platform: { OS: 'android', select: (choices) => choices.android ?? choices.default },
     StyleSheet: { create: (styles) => styles },
     TurboModuleRegistry: {
       get: () => ({ getDevicePreferredSampleRate: () => 48000, isFfmpegEnabled: () => true }),

@@ -80,6 +80,23 @@ test('a resampled stream seeks to the sample', async ({ phone }) => {
   expect(left.indexOf(peak(left))).toBe(RATE / 2)
 })
 
+test('a resampled m4a keeps its last samples', async ({ phone }) => {
+  const heard = await WAYS.decoded(phone, phone.store('tone.m4a', carried('10k-at-48k.m4a')))
+  expect(heard.length).toBe(RATE / 2)
+})
+
+for (const seconds of [0.1, 3.5]) {
+  test(`an m4a seeks to the sample at ${seconds} s`, async ({ phone }) => {
+    const path = phone.store('chord.m4a', carried('../../contract/files/chord.m4a'))
+    const whole = await WAYS.decoded(phone, path)
+    phone.app.stream(path, seconds)
+    const { left } = await phone.render(0.2)
+    expect(rms(left.map((value, index) => value - whole[seconds * RATE + index]))).toBeLessThan(
+      0.005,
+    )
+  })
+}
+
 for (const extension of ['mp3', 'm4a', 'wav', 'ogg', 'flac']) {
   test(`text named .${extension} is refused, and the process lives`, async ({ phone }) => {
     const path = phone.store(`notes.${extension}`, 'Not a sound. '.repeat(500))

@@ -40,17 +40,18 @@ function startEngine() {
   }
   return Object.assign(engine, {
     card: scope.soundCard,
-    globals: Object.setPrototypeOf({ ...scope, Promise, ...FROZEN_TIMERS }, globalThis),
+    globals: Object.setPrototypeOf({ ...scope, Promise }, globalThis),
   })
 }
 
-function evaluate(code, globals, modules) {
+function evaluate(code, engineGlobals, timers, modules) {
+  const globals = Object.assign(engineGlobals, timers)
   const module = { exports: {} }
   const require = (name) => {
     if (!modules[name]) throw new Error(`nativeModules.js has no ${name}`)
     return modules[name]
   }
-  const given = { module, require, globalThis: globals, global: globals, ...FROZEN_TIMERS }
+  const given = { module, require, globalThis: globals, global: globals, ...timers }
   compileFunction(code, Object.keys(given), { filename: 'phone.bundle' })(...Object.values(given))
   return module.exports
 }
@@ -58,14 +59,15 @@ function evaluate(code, globals, modules) {
 /**
  * @param entry A path from the project's root. Its exports become `app`.
  * @param mutate Edits to make to the sources first, as `{ file, from, to }`.
+ * @param locked False lets JavaScript's timers run.
  */
-export async function openPhone(entry, { mutate = [], os = 'android' } = {}) {
+export async function openPhone(entry, { mutate = [], locked = true } = {}) {
   const code = await bundleForPhone(entry, mutate)
   const documents = mkdtempSync(join(tmpdir(), 'phone #'))
   mkdirSync(join(documents, 'audio'))
   const engine = startEngine()
   const { card, contexts } = engine
-  const app = evaluate(code, engine.globals, nativeModules(documents, os))
+  const app = evaluate(code, engine.globals, locked ? FROZEN_TIMERS : {}, nativeModules(documents))
 
   /** Lets every decode, promise and event that is under way come to its end. */
   async function settle() {
