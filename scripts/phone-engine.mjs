@@ -1,6 +1,6 @@
 // Builds the phone's audio engine for Node, into .cache/phone-engine/engine.node.
 import { spawnSync } from 'node:child_process'
-import { copyFileSync, realpathSync } from 'node:fs'
+import { copyFileSync, realpathSync, rmSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
 import { ROOT, run, whenChanged } from './run.mjs'
@@ -35,5 +35,7 @@ await whenChanged(`${OUTPUT}/inputs`, [SOURCE, 'patches'], () => {
     `cmake -S ${SOURCE} -B ${objects} -G Ninja --log-level=WARNING "-DNODE_MODULES=${modules}" "-DNODE_HEADERS=${headers}"`,
   )
   run(`ninja -C ${objects} -j ${availableParallelism()}`)
+  // Writing over the old file would crash a test that has it loaded.
+  rmSync(join(ROOT, OUTPUT, 'engine.node'), { force: true })
   copyFileSync(join(ROOT, objects, 'engine.node'), join(ROOT, OUTPUT, 'engine.node'))
 })
