@@ -5,7 +5,7 @@ import { MissingFile, SAMPLE_RATE, type AudioPlatform } from '@/audio/platform'
 import { bufferReel } from '@/audio/reels'
 import type { Clip } from '@/audio/types'
 import { cutterFor } from '@/audio/files/cutters'
-import { decodedM4aExtent, trimmed } from '@/audio/files/padding'
+import { trimmed } from '@/audio/files/padding'
 import { openPieces } from '@/audio/files/piecePass'
 import { storedFile } from './audioFolder.web'
 import { floatWav } from '@/audio/files/floatWav'
@@ -39,10 +39,14 @@ export function browserPlatform(
     codec === 'adpcm' ? decodeAdpcm(context, bytes) : context.decodeAudioData(bytes.buffer)
 
   async function decode(clip: Clip) {
-    const file = await openFile(clip)
-    const buffer = await decodeBytes(clip, new Uint8Array(await file.arrayBuffer()))
-    if (clip.codec !== 'aac') return buffer
-    return trimmed(context, buffer, await decodedM4aExtent(bytesOf(file), clip))
+    // Browsers differ in how much of an M4A's padding they drop, but a piece says where it lies.
+    const cutter = clip.codec === 'aac' ? await cutterOf(clip) : undefined
+    if (!cutter)
+      return decodeBytes(clip, new Uint8Array(await (await openFile(clip)).arrayBuffer()))
+    const { seconds } = cutter
+    const { bytes, end } = await cutter.cut(0, seconds)
+    const buffer = await decodeBytes(clip, bytes)
+    return trimmed(context, buffer, { lead: Math.max(0, buffer.duration - end), seconds })
   }
 
   async function cutterOf(clip: Clip) {
