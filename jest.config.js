@@ -3,7 +3,7 @@ const PHONE_TESTS = '\\.phone\\.test\\.tsx?$'
 
 /** Published only as ES modules, so Jest has to compile them. */
 const ES_MODULES =
-  'music-metadata|strtok3|token-types|uint8array-extras|file-type|win-guid|@tokenizer|@borewit|@audio'
+  'music-metadata|strtok3|token-types|uint8array-extras|file-type|win-guid|media-typer|@tokenizer|@borewit|@audio'
 const [uncompiled, ...neverCompiled] = require('jest-expo/jest-preset').transformIgnorePatterns
 
 const project = (platform, options) => ({
@@ -14,6 +14,7 @@ const project = (platform, options) => ({
   transformIgnorePatterns: [uncompiled.replace('(?!(', `(?!(${ES_MODULES}|`), ...neverCompiled],
   moduleNameMapper: {
     '^music-metadata$': '<rootDir>/node_modules/music-metadata/lib/core.js',
+    '^file-type$': '<rootDir>/node_modules/file-type/core.js',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(assets|test)/(.*)$': '<rootDir>/$1/$2',
   },

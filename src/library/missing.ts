@@ -22,15 +22,17 @@ export async function checkStoredFiles() {
   const stored = new Set(listed)
   const changed = [...before.values()].filter((file) => file.missing === stored.has(file.localUri))
   if (changed.length === 0) return
-  await save(({ audioFiles }) =>
-    [true, false].map((missing) => {
-      // A file relinked while the folder was being listed is newer than the list.
-      const ids = changed
-        .filter((file) => file.missing !== missing && audioFiles.get(file.id) === file)
-        .map(({ id }) => id)
+  await save(({ audioFiles }) => {
+    // A file relinked while the folder was being listed is newer than the list.
+    const sure = changed.filter(({ id, hash, missing }) => {
+      const now = audioFiles.get(id)
+      return now?.hash === hash && now.missing === missing
+    })
+    return [true, false].map((missing) => {
+      const ids = sure.filter((file) => file.missing !== missing).map(({ id }) => id)
       return patch('audioFiles', ids, { missing })
-    }),
-  )
+    })
+  })
   for (const { id } of changed) soundEngine().forget(id)
 }
 

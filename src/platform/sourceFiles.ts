@@ -27,39 +27,76 @@ const hashAt = (uri: string) => hash(plainPath(uri), 'sha256')
 
 export const hashStored = (name: string) => hashAt(storedUri(name))
 
-/** The native hash opens only paths, so a document of Android's is copied to one first. */
-async function hashDocument(uri: string) {
+/** Resolves to the address of a copy, or leaves none. */
+async function scratchCopyOf(uri: string) {
   const copy = scratchFile()
   try {
     await new File(uri).copy(copy)
-    return await hashAt(copy.uri)
-  } finally {
+    return copy.uri
+  } catch (error) {
     if (copy.exists) copy.delete()
+    throw error
+  }
+}
+
+/** The native hash opens only paths, so a document of Android's is copied to one first. */
+async function hashDocument(uri: string) {
+  const copy = await scratchCopyOf(uri)
+  return hashAt(copy).finally(() => new File(copy).delete())
+}
+
+/** Blocks JS, but only for these bytes; `File.slice` would load the whole file. */
+function readAt(uri: string, position: number, length: number) {
+  const handle = new File(uri).open(FileMode.ReadOnly)
+  try {
+    handle.offset = position
+    return handle.readBytes(length)
+  } finally {
+    handle.close()
+  }
+}
+
+/** Android's collector can close a document in mid-read, so a first failure means little. */
+function readTwice(uri: string, position: number, length: number) {
+  try {
+    return readAt(uri, position, length)
+  } catch {
+    return readAt(uri, position, length)
   }
 }
 
 type Details = Pick<SourceFile, 'name'> & Partial<Pick<SourceFile, 'folder' | 'temporary'>>
 
 // Each use makes its own `File`, because moving one changes what it points at.
-export function sourceAt(uri: string, details: Details): SourceFile {
+export function sourceAt(address: string, details: Details): SourceFile {
   const { name, folder = null, temporary = false } = details
-  const { size, read } = bytesAt(uri)
-  return {
+  let uri = address
+  const isDocument = () => !uri.startsWith('file:')
+
+  const source: SourceFile = {
     name,
     folder,
     temporary,
-    size,
+    size: new File(uri).size,
     async read(position, length) {
       await pace()
-      return read(position, length)
+      try {
+        return readTwice(uri, position, length)
+      } catch (error) {
+        if (!isDocument()) throw error
+        // A cloud provider may hand over a pipe, which can be copied but not read out of order.
+        uri = await scratchCopyOf(uri)
+        source.temporary = true
+        return readAt(uri, position, length)
+      }
     },
-    hash: () => (uri.startsWith('file:') ? hashAt(uri) : hashDocument(uri)),
+    hash: () => (isDocument() ? hashDocument(uri) : hashAt(uri)),
     async storeAs(storedName, onBytes) {
       // The native copy reports nothing and cannot be stopped, so watch the file grow.
       const target = new File(audioDirectory(), storedName)
       const watch = setInterval(() => onBytes(target.exists ? target.size : 0), PROGRESS_EVERY_MS)
       try {
-        await (temporary ? new File(uri).move(target) : new File(uri).copy(target))
+        await (source.temporary ? new File(uri).move(target) : new File(uri).copy(target))
       } finally {
         clearInterval(watch)
       }
@@ -67,9 +104,10 @@ export function sourceAt(uri: string, details: Details): SourceFile {
     },
     lend: () => ({ uri, release() {} }),
     discard() {
-      if (temporary && new File(uri).exists) new File(uri).delete()
+      if (source.temporary && new File(uri).exists) new File(uri).delete()
     },
   }
+  return source
 }
 
 export async function storedSource(name: string): Promise<SourceFile> {

@@ -7,16 +7,13 @@ const { fileURLToPath, pathToFileURL } = require('node:url')
 
 const DOCUMENTS = 'content://com.android.externalstorage.documents/tree/primary%3A/document/'
 
-const home = join(tmpdir(), 'soundboard-disks')
-let root
+const root = join(tmpdir(), `soundboard-phone-${process.pid}`)
 
 /** What tests can reach. */
 const disk = {
   /** Starts again with empty storage. */
   reset() {
-    if (root) fs.rmSync(root, { recursive: true, force: true })
-    fs.mkdirSync(home, { recursive: true })
-    root = fs.mkdtempSync(join(home, 'phone-'))
+    fs.rmSync(root, { recursive: true, force: true })
     Object.assign(disk, {
       container: join(root, 'first container'),
       /** The user's own files, outside the app. */
@@ -28,6 +25,8 @@ const disk = {
       /** Awaited when half of a file has been copied or it is about to be moved. */
       midCopy: async () => {},
       copies: 0,
+      /** Android's documents are pipes, as a cloud provider's can be. */
+      piped: false,
       pickedFolder: null,
       keptFromCloud: new Set(),
     })
@@ -35,7 +34,6 @@ const disk = {
       fs.mkdirSync(folder, { recursive: true })
     }
   },
-  remove: () => root && fs.rmSync(root, { recursive: true, force: true }),
   path: (...names) => join(disk.container, ...names),
   /** Writes a file and its folders, and returns its path. */
   write(path, bytes) {
@@ -133,6 +131,7 @@ class NativeFile extends Entry {
     append(bytes.subarray(bytes.length / 2))
   }
   open(mode = 'rw') {
+    if (disk.piped && this.uri.startsWith(DOCUMENTS)) throw new Error('Illegal seek')
     const descriptor = fs.openSync(this.path, { r: 'r', wa: 'a', wt: 'w' }[mode] ?? 'r+')
     return {
       offset: 0,

@@ -3,6 +3,7 @@ import type { AudioFile } from '@/db/tables'
 import type { SourceFile } from '@/platform/fileTypes'
 import { ACCEPTED } from '../formats/types'
 import { defaultName } from '../naming'
+import { releaseFiles } from '../release'
 import { spaceText, type Job } from './copying'
 import { examine } from './examine'
 import { storeAll, type RunOptions } from './pipeline'
@@ -18,7 +19,11 @@ export async function importOne(
   const jobs = candidates.map((candidate) => ({ ...candidate, choice, replaces }))
   const [outcome] = jobs.length > 0 ? await storeAll(jobs, options) : []
   if (!outcome) throw refusal(refused[0]?.reason ?? `It is not audio. Use ${ACCEPTED}.`)
-  if ('file' in outcome) return outcome.file
+  if ('file' in outcome) {
+    if (!options.signal?.aborted) return outcome.file
+    // A copy can finish after it was called off, and then nobody is waiting for it.
+    await releaseFiles([outcome.file.id])
+  }
   if (outcome.kind === 'refused') throw refusal(outcome.reason)
   throw refusal(outcome.kind === 'noSpace' ? spaceText(source.size) : 'It was cancelled.')
 }
