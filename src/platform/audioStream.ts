@@ -63,8 +63,9 @@ export async function openFileStream(
   let lead = extent?.lead ?? 0
   let seconds = extent?.seconds ?? (source.duration || clip.durationMs / 1000)
   try {
-    // A file that cannot be read has no duration. Neither has a good Vorbis one.
-    if (source.duration === 0 && clip.codec !== 'vorbis') throw new Error('Unreadable.')
+    // A file that cannot be read has no duration. Nor has good Vorbis, or FLAC that states none.
+    if (source.duration === 0 && !['vorbis', 'flac'].includes(clip.codec))
+      throw new Error('Unreadable.')
     if (offset > 0) {
       seconds -= (await seek(host, source, lead + offset)) - (lead + offset)
       lead = 0

@@ -1,6 +1,6 @@
 // What patches/react-native-audio-api mends, shown on the library by itself.
 import { readFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { basename, join } from 'node:path'
 import { expect } from '@playwright/test'
 import { RATE, tone, wav } from '../sound/make'
 import { decibels, peak, rms, toneLevel } from '../sound/measure'
@@ -85,15 +85,28 @@ test('a resampled m4a keeps its last samples', async ({ phone }) => {
   expect(heard.length).toBe(RATE / 2)
 })
 
-for (const seconds of [0.1, 3.5]) {
-  test(`an m4a seeks to the sample at ${seconds} s`, async ({ phone }) => {
-    const path = phone.store('chord.m4a', carried('../../contract/files/chord.m4a'))
+for (const [name, seconds] of [
+  ['../../contract/files/chord.m4a', 0.1],
+  ['../../contract/files/chord.m4a', 3.5],
+  ['../../sound/kinds/no-length.flac', 0.25],
+]) {
+  test(`${basename(name)} seeks to the sample at ${seconds} s`, async ({ phone }) => {
+    const path = phone.store(basename(name), carried(name))
     const whole = await WAYS.decoded(phone, path)
-    phone.app.stream(path, seconds)
-    const { left } = await phone.render(0.2)
-    expect(rms(left.map((value, index) => value - whole[seconds * RATE + index]))).toBeLessThan(
-      0.005,
-    )
+    const source = phone.app.stream(path, seconds)
+    await phone.render(0.05)
+    const from = Math.round(source.currentTime * RATE)
+    const { left } = await phone.render(0.05)
+    expect(from).toBeGreaterThan(seconds * RATE)
+    expect(rms(left.map((value, index) => value - whole[from + index]))).toBeLessThan(0.005)
+  })
+}
+
+for (const name of ['click.mp3', '../../contract/files/chord.mp3']) {
+  test(`a closing tag costs ${basename(name)} none of its sound`, async ({ phone }) => {
+    const tagged = Buffer.concat([carried(name), Buffer.from('TAG'.padEnd(128))])
+    const plain = await WAYS.decoded(phone, phone.store('plain.mp3', carried(name)))
+    expect((await WAYS.decoded(phone, phone.store('tagged.mp3', tagged))).length).toBe(plain.length)
   })
 }
 
