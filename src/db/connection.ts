@@ -21,7 +21,8 @@ async function execute(sqlite: SQLiteDatabase, source: string, params: SQLiteBin
   try {
     return await (await statement.executeForRawResultAsync(params)).getAllAsync()
   } finally {
-    await statement.finalizeAsync()
+    // It fails only by repeating the statement's failure, in words that hide the cause.
+    await statement.finalizeAsync().catch(() => undefined)
   }
 }
 

@@ -15,7 +15,7 @@ const AT_ONCE = 8
 const TRIAL_SECONDS = 0.1
 
 const LITTER =
-  /^\.|^Icon\r$|\.(jpe?g|png|gif|webp|bmp|tiff?|heic|avif|svg|ico|psd|m3u8?|pls|cue|xspf|txt|md|rtf|pdf|docx?|xlsx?|csv|nfo|log|lrc|sfv|md5|url|lnk|webloc|html?|xml|json|ini|db|asd|reapeaks|pkf?|sfk|meta|import)$|^(readme|licen[cs]e|credits)$/i
+  /^\.|^Icon\r$|\.(jpe?g|png|gif|webp|bmp|tiff?|heic|avif|svg|ico|psd|m3u8?|pls|cue|xspf|txt|md|rtf|pdf|docx?|xlsx?|[ct]sv|nfo|log|lrc|sfv|md5|url|lnk|webloc|html?|xml|json|ini|db|asd|reapeaks|pkf?|sfk|meta|import)$|^(readme|licen[cs]e|credits)$/i
 
 /** A file that can be stored. */
 export interface Candidate {

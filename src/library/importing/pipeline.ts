@@ -7,7 +7,7 @@ import { freeBytes, prepareAudioFolder } from '@/platform/audioFolder'
 import { pathOf } from '../naming'
 import { removeBytes } from '../release'
 import { whileStoring } from '../storing'
-import { copyIn, HEADROOM, type Job } from './copying'
+import { copyIn, HEADROOM, isDiskFull, type Job } from './copying'
 import { bytesNeeded } from './examine'
 import { notePending } from './journal'
 import { mergeInto, restoreFrom } from './mending'
@@ -76,6 +76,7 @@ async function run(jobs: readonly Job[], options: RunOptions): Promise<Outcome[]
     for (const [index, outcome] of await saveBatch(batch, to)) {
       outcomes[index] = outcome
       if ('file' in outcome) files++
+      if (outcome.kind === 'noSpace') room = 0
     }
     advance({ files })
   }
@@ -95,7 +96,11 @@ async function run(jobs: readonly Job[], options: RunOptions): Promise<Outcome[]
       const needed = bytesNeeded([job])
       if (needed > Math.max(0, room)) throw new Error('The disk is full.')
       room -= needed
-      return copyIn(job, onBytes, signal)
+      return copyIn(job, onBytes, signal).catch((error: unknown) => {
+        // Browsers overstate the free space; further copies would take what the rows need.
+        if (isDiskFull(error)) room = 0
+        throw error
+      })
     }
     onBytes(0)
     try {
