@@ -45,24 +45,10 @@ async function hashDocument(uri: string) {
   return hashAt(copy).finally(() => new File(copy).delete())
 }
 
-/** Blocks JS, but only for these bytes; `File.slice` would load the whole file. */
-function readAt(uri: string, position: number, length: number) {
-  const handle = new File(uri).open(FileMode.ReadOnly)
-  try {
-    handle.offset = position
-    return handle.readBytes(length)
-  } finally {
-    handle.close()
-  }
-}
-
 /** Android's collector can close a document in mid-read, so a first failure means little. */
 function readTwice(uri: string, position: number, length: number) {
-  try {
-    return readAt(uri, position, length)
-  } catch {
-    return readAt(uri, position, length)
-  }
+  const attempt = async () => bytesAt(uri).read(position, length)
+  return attempt().catch(attempt)
 }
 
 type Details = Pick<SourceFile, 'name'> & Partial<Pick<SourceFile, 'folder' | 'temporary'>>
@@ -81,13 +67,13 @@ export function sourceAt(address: string, details: Details): SourceFile {
     async read(position, length) {
       await pace()
       try {
-        return readTwice(uri, position, length)
+        return await readTwice(uri, position, length)
       } catch (error) {
         if (!isDocument()) throw error
         // A cloud provider may hand over a pipe, which can be copied but not read out of order.
         uri = await scratchCopyOf(uri)
         source.temporary = true
-        return readAt(uri, position, length)
+        return readTwice(uri, position, length)
       }
     },
     hash: () => (isDocument() ? hashDocument(uri) : hashAt(uri)),

@@ -82,7 +82,10 @@ export function aacSetup(entry: Uint8Array) {
 }
 
 /** The ADTS header that makes a frame of AAC playable outside its file. */
-export function adtsHeader({ rateIndex, layout }: ReturnType<typeof aacSetup>, frameLength: number) {
+export function adtsHeader(
+  { rateIndex, layout }: ReturnType<typeof aacSetup>,
+  frameLength: number,
+) {
   const length = frameLength + 7
   const setup = [0x40 | (rateIndex << 2) | (layout >> 2), (layout << 6) | (length >> 11)]
   return Uint8Array.of(0xff, 0xf1, ...setup, length >> 3, (length << 5) | 0x1f, 0xfc)
