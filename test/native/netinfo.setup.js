@@ -1,5 +1,5 @@
 jest.mock('@react-native-community/netinfo', () => ({
-  configure() {},
+  configure: jest.fn(),
   addEventListener(listener) {
     let subscribed = true
     queueMicrotask(() => subscribed && listener(require('./lan').lanDouble.connection))

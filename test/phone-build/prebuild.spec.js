@@ -86,7 +86,7 @@ test('Android asks for no microphone and reads no media, libraries included', as
   })
 })
 
-// On iOS the folder is marked when it is made: see src/platform/audioFolder.ts and its test.
+// On iOS the folder is marked when it is made: see src/platform/privacy.phone.test.ts.
 test('nothing goes to a cloud', () => {
   expect(application.$).toMatchObject({
     'android:allowBackup': 'false',

@@ -2,6 +2,10 @@
 import { expect, test } from '@playwright/test'
 import { CASES } from '../contract/cases'
 import { runOnPhone } from '../contract/phoneRig'
+import { phoneDevice, ROOM_RIG } from '../rooms/phoneDevice'
+import { noise } from '../sound/make'
+import { rms } from '../sound/measure'
+import { openPhone } from './phone'
 
 const PLATFORM = 'src/platform/audioPlatform.ts'
 const STREAM = 'src/platform/audioStream.ts'
@@ -52,3 +56,23 @@ for (const [name, { edit, caught }] of Object.entries(WORKAROUNDS)) {
     await expect(run).rejects.toThrow(/, wanted /)
   })
 }
+
+/** The level of a fully wet loop, long after it began in the tail of another sound. */
+async function levelAfterTail(mutate) {
+  const phone = await openPhone(ROOM_RIG, { mutate })
+  const rig = phone.app.createRig(phoneDevice(phone))
+  rig.effects.setRoom('door', await rig.room('tavern', 100))
+  await rig.play('door', noise(1, 0.05))
+  await rig.render(0.3)
+  await rig.play('door', noise(2, 1), { loop: true })
+  await rig.render(2)
+  const { left } = await rig.render(0.3)
+  await phone.close()
+  return rms(left)
+}
+
+test('without silence to keep it fed, a room mutes a sound that starts in its tail', async () => {
+  const edit = { file: 'src/audio/roomsChamber.ts', from: 'silence.connect(inlet)', to: '' }
+  expect(await levelAfterTail([])).toBeGreaterThan(0.02)
+  expect(await levelAfterTail([edit])).toBeLessThan(0.001)
+})
