@@ -67,7 +67,9 @@ export async function openFileStream(
     if (source.duration === 0 && !['vorbis', 'flac'].includes(clip.codec))
       throw new Error('Unreadable.')
     if (offset > 0) {
-      seconds -= (await seek(host, source, lead + offset)) - (lead + offset)
+      // An M4A is sought by its timestamps, which leave the lead out.
+      const place = clip.codec === 'mp3' ? lead + offset : offset
+      seconds -= (await seek(host, source, place)) - place
       lead = 0
     }
   } catch (error) {
