@@ -46,7 +46,7 @@ interface Props {
   selection?: { selected: boolean; toggle: () => void }
 }
 
-const DISC = 34
+const DISC = 32
 const WAVE_HEIGHT = 24
 
 export function Tile(props: Props) {
@@ -98,21 +98,26 @@ export function Tile(props: Props) {
         <Txt kind="label" tone={missing ? 'muted' : 'ink'} lines={2} style={styles.name}>
           {name}
         </Txt>
-        <View style={styles.wave}>
-          <Waveform
-            waveform={tile.waveform ?? null}
-            color={live ? color : blend(ground, color, 0.55)}
-            width={width - DISC - 3 * space.md + 2}
-            height={WAVE_HEIGHT}
-          />
-          {timing && (
-            <Veil
-              key={`${timing.serial} ${tile.loop}`}
-              {...timing}
-              loop={tile.loop}
-              color={ground}
+        <View style={styles.middle}>
+          <View style={styles.wave}>
+            <Waveform
+              waveform={tile.waveform ?? null}
+              color={live ? color : blend(ground, color, 0.55)}
+              width={width - DISC - 3 * space.md}
+              height={WAVE_HEIGHT}
             />
-          )}
+            {timing && (
+              <Veil
+                key={`${timing.serial} ${tile.loop}`}
+                {...timing}
+                loop={tile.loop}
+                color={ground}
+              />
+            )}
+          </View>
+          <View style={[styles.disc, { backgroundColor: live ? color : tint(color, 0.16) }]}>
+            <Glyph name={glyph} size={20} color={live ? paint.card : color} />
+          </View>
         </View>
         <View style={styles.facts}>
           {tile.loop && <Glyph name="repeat" size={13} tone={live ? 'ink' : 'muted'} />}
@@ -125,9 +130,6 @@ export function Tile(props: Props) {
               {timing ? <TimeLeft {...timing} /> : lengthText(durationMs)}
             </Txt>
           )}
-        </View>
-        <View style={[styles.disc, { backgroundColor: live ? color : tint(color, 0.16) }]}>
-          <Glyph name={glyph} size={20} color={live ? paint.card : color} />
         </View>
         {selection && (
           <View style={styles.tick}>
@@ -176,20 +178,17 @@ const useStyles = themed((paint) => ({
   missing: { borderStyle: 'dashed', borderColor: paint.muted },
   face: { flex: 1, paddingTop: 10, paddingHorizontal: space.md, borderRadius: corner.card },
   name: { flex: 1, marginRight: 24 },
-  wave: { alignSelf: 'flex-start', overflow: 'hidden' },
+  middle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  wave: { overflow: 'hidden' },
   facts: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    marginTop: 2,
-    marginRight: DISC + 8,
+    marginTop: 4,
   },
   kind: { flex: 1 },
   time: { fontFamily: FACES.mono },
   disc: {
-    position: 'absolute',
-    right: 10,
-    bottom: 2,
     width: DISC,
     height: DISC,
     alignItems: 'center',

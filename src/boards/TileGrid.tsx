@@ -15,7 +15,7 @@ interface Props {
 
 /** Tiles in as many columns as fit, with everything above their sliders a handle for dragging. */
 export function TileGrid(props: Props) {
-  const faceHeight = Math.ceil(38 + 52 * useTextScale())
+  const faceHeight = Math.ceil(46 + 50 * useTextScale())
   return (
     <DragGrid
       {...props}

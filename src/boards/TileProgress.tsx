@@ -22,7 +22,7 @@ export function Veil(props: Props & { loop: boolean; color: string }) {
         {
           backgroundColor: props.color,
           animationDuration: `${props.durationMs}ms`,
-          animationDelay: `${-startMs}ms`,
+          animationDelay: `${-Math.round(startMs)}ms`,
           animationTimingFunction: 'linear',
           animationFillMode: 'both',
           animationIterationCount: props.loop ? 'infinite' : 1,

@@ -1,24 +1,24 @@
 // The frame of a bottom sheet, and what must know that it is inside or above one.
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   BottomSheetTextInput,
   useBottomSheetInternal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
-import { useEffect, useRef, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import {
   BackHandler,
   Keyboard,
+  StyleSheet,
   TextInput,
   useWindowDimensions,
   View,
   type TextInputProps,
 } from 'react-native'
+import Animated, { FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-export { BottomSheetModalProvider as TrayHost } from '@gorhom/bottom-sheet'
 export { Fragment as AboveTrays } from 'react'
 
 export interface TrayFrameProps {
@@ -31,6 +31,7 @@ export interface TrayFrameProps {
 }
 
 const MOST_WIDTH = 560
+const LEAVING = FadeOut.duration(120)
 const TALL = ['88%']
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
@@ -43,64 +44,75 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
   />
 )
 
-/** Open for as long as it is mounted. */
+/**
+ * Open for as long as it is mounted. Not the library's modal, which stays on screen when it is
+ * unmounted in its first frames, and whose portal hands text fields their value a render late.
+ */
 export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameProps) {
-  const sheet = useRef<BottomSheetModal>(null)
-  const mounted = useRef(false)
+  const sheet = useRef<BottomSheet>(null)
+  const [closings, setClosings] = useState(0)
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
 
   useEffect(() => {
-    mounted.current = true
-    sheet.current?.present()
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.dismiss()
+      sheet.current?.close()
       return true
     })
     return () => {
-      mounted.current = false
       back.remove()
       Keyboard.dismiss()
     }
   }, [])
 
+  // Still mounted after it was swiped away: its owner has a question first, so it comes back.
+  useEffect(() => {
+    if (closings > 0) sheet.current?.snapToIndex(0)
+  }, [closings])
+
   const content = (
-    <View
-      accessibilityViewIsModal
-      aria-label={label}
-      onAccessibilityEscape={onClose}
-      style={{ flex: tall ? 1 : 0, paddingBottom: insets.bottom }}
-    >
+    <View aria-label={label} style={{ flex: tall ? 1 : 0, paddingBottom: insets.bottom }}>
       {children}
     </View>
   )
 
   return (
-    <BottomSheetModal
-      ref={sheet}
-      // By default the whole sheet is one element to a screen reader.
-      accessible={false}
-      stackBehavior="push"
-      snapPoints={tall ? TALL : undefined}
-      enableDynamicSizing={!tall}
-      maxDynamicContentSize={height * 0.88}
-      // Sliders and lists inside keep their own drags; the handle and backdrop close it.
-      enableContentPanningGesture={false}
-      keyboardBlurBehavior="restore"
-      topInset={insets.top}
-      style={{ marginHorizontal: Math.max(0, (width - MOST_WIDTH) / 2) }}
-      backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: 20 }}
-      handleIndicatorStyle={{ backgroundColor: colors.muted }}
-      backdropComponent={Backdrop}
-      // An unmounted sheet still slides out, and must not close the one that replaced it.
-      onDismiss={() => mounted.current && onClose()}
+    <Animated.View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      exiting={LEAVING}
+      style={StyleSheet.absoluteFill}
     >
-      {tall ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
-    </BottomSheetModal>
+      <BottomSheet
+        ref={sheet}
+        // By default the whole sheet is one element to a screen reader.
+        accessible={false}
+        snapPoints={tall ? TALL : undefined}
+        enableDynamicSizing={!tall}
+        maxDynamicContentSize={height * 0.88}
+        // Sliders and lists inside keep their own drags; the handle and backdrop close it.
+        enableContentPanningGesture={false}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={insets.top}
+        style={{ marginHorizontal: Math.max(0, (width - MOST_WIDTH) / 2) }}
+        backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: 20 }}
+        handleIndicatorStyle={{ backgroundColor: colors.muted }}
+        backdropComponent={Backdrop}
+        onClose={() => {
+          onClose()
+          setClosings((count) => count + 1)
+        }}
+      >
+        {tall ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </Animated.View>
   )
 }
 

@@ -5,7 +5,6 @@ import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } f
 import { arrival } from './moving'
 import type { TrayFrameProps } from './tray'
 
-export { Fragment as TrayHost } from 'react'
 export { TextInput as TrayAwareInput } from 'react-native'
 
 export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameProps) {

@@ -11,18 +11,23 @@ import { recordingOf } from './select'
 import { stopwatchText } from './times'
 
 /** The red dot, the time and the count of the session that is being recorded. */
-export function RecordingBadge() {
+export function RecordingBadge({ inline = false }: { inline?: boolean }) {
   const session = useCatalog(recordingOf)
-  return session ? <Badge session={session} /> : null
+  return session ? <Badge session={session} inline={inline} /> : null
 }
 
-function Badge({ session }: { session: GameSession }) {
+function Badge({ session, inline }: { session: GameSession; inline: boolean }) {
   const styles = useStyles()
   // Twice a second, so that no second is skipped.
   const time = useTick(() => stopwatchText(sessionNow(session) - session.startedAt), 500)
   const plays = countText(session.playCount, 'play')
   return (
-    <View accessible role="timer" aria-label={`Recording, ${time}, ${plays}`} style={styles.badge}>
+    <View
+      accessible
+      role="timer"
+      aria-label={`Recording, ${time}, ${plays}`}
+      style={[styles.badge, inline && styles.inline]}
+    >
       <View style={styles.clock}>
         <View style={styles.dot} />
         <Txt kind="mono" maxFontSizeMultiplier={1.2}>
@@ -38,6 +43,7 @@ function Badge({ session }: { session: GameSession }) {
 
 const useStyles = themed((paint) => ({
   badge: { alignItems: 'center', paddingHorizontal: space.sm },
+  inline: { flexDirection: 'row', justifyContent: 'center', gap: space.md, paddingTop: 6 },
   clock: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 9, height: 9, borderRadius: 5, backgroundColor: paint.recording },
 }))

@@ -4,13 +4,12 @@ import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
 import { View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { TrayHost } from '@/platform/tray'
+import { TouchRoot } from '@/platform/touchRoot'
 import { noteTouch } from '@/sessions/touch'
 import { PACE, useCalm } from '@/ui/motion'
 import { Notices } from '@/ui/notices'
 import { themed, usePaint } from '@/ui/paint'
-import { OpenTrays } from '@/ui/trays'
+import { OpenTrays, useAnyTrayOpen } from '@/ui/trays'
 import { Footing } from './Footing'
 import { launch, useLaunch } from './launch'
 import { LaunchTrouble } from './LaunchTrouble'
@@ -20,9 +19,16 @@ void SplashScreen.preventAutoHideAsync()
 function Screens() {
   const paint = usePaint()
   const calm = useCalm()
+  // Android has no modal views: what a sheet covers must hide itself from the screen reader.
+  const covered = useAnyTrayOpen()
   const styles = useStyles()
   return (
-    <View style={styles.fill} onPointerDown={noteTouch} onTouchStart={noteTouch}>
+    <View
+      style={styles.fill}
+      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+      onPointerDown={noteTouch}
+      onTouchStart={noteTouch}
+    >
       <View role="main" style={styles.fill}>
         <Stack
           screenOptions={{
@@ -51,15 +57,13 @@ export function AppShell() {
   }, [])
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <TouchRoot style={styles.root}>
       <StatusBar style={isLight ? 'dark' : 'light'} />
-      <TrayHost>
-        {state.step === 'ready' && <Screens />}
-        {state.step === 'failed' && <LaunchTrouble error={state.error} retry={launch} />}
-        <OpenTrays />
-      </TrayHost>
+      {state.step === 'ready' && <Screens />}
+      {state.step === 'failed' && <LaunchTrouble error={state.error} retry={launch} />}
+      <OpenTrays />
       <Notices />
-    </GestureHandlerRootView>
+    </TouchRoot>
   )
 }
 

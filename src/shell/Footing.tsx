@@ -33,7 +33,7 @@ export function Footing() {
       ]}
     >
       <View style={styles.column}>
-        {docked && <Dock transport={!onPlaylist}>{!boardId && <RecordingBadge />}</Dock>}
+        {docked && <Dock transport={!onPlaylist}>{!boardId && <RecordingBadge inline />}</Dock>}
         {onTab && <TabBar current={path} />}
         {boardId && (
           <View style={styles.boardBar}>

@@ -15,7 +15,7 @@ interface Props {
   children: ReactNode
 }
 
-/** A bottom sheet, open for as long as it is mounted. On a phone it sees no context from above. */
+/** A bottom sheet. Show it through `openTray`, which mounts it above every screen. */
 export function Tray({ overline, title, tall, onClose, children }: Props) {
   return (
     <TrayFrame label={title} colors={usePaint()} tall={tall} onClose={onClose}>

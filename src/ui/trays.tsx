@@ -26,3 +26,5 @@ export function openTray<Result = void>(
 
 export const OpenTrays = () =>
   useOpened().map(({ key, node }) => <Fragment key={key}>{node}</Fragment>)
+
+export const useAnyTrayOpen = () => useOpened((opened) => opened.length > 0)

@@ -31,7 +31,6 @@ function EditTray({ session, boardName, onClose }: Props) {
   const [hours, setHours] = useState(String(length.h))
   const [minutes, setMinutes] = useState(String(length.m))
   const [busy, setBusy] = useState(false)
-  const [openings, setOpenings] = useState(0)
   const { endedAt, problem } = typedEnd(session, hours, minutes, sessionNow(session))
 
   const finish = async () => {
@@ -47,14 +46,12 @@ function EditTray({ session, boardName, onClose }: Props) {
       form.name.value !== (session.systemOtherName ?? '') ||
       endedAt !== endOf(session)
     if (!typed || (await confirmLoss('Discard your changes?', 'They are not saved.', 'Discard'))) {
-      return onClose()
+      onClose()
     }
-    // On a phone the sheet has already slid away, and a new key brings it back.
-    setOpenings(openings + 1)
   }
 
   return (
-    <Tray key={openings} overline={boardName} title="Edit session" onClose={() => void leave()}>
+    <Tray overline={boardName} title="Edit session" onClose={() => void leave()}>
       <DetailsFields form={form} boardName={boardName} />
       <Part title="End time">
         <View style={styles.pair}>
