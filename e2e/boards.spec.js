@@ -286,3 +286,13 @@ test('the theme is remembered, and an unknown address leads home', async ({ page
   await button(page, 'Go to Boards').click()
   await expect(button(page, 'Open Crypt Campaign')).toBeVisible()
 })
+
+test('giving a player another file asks before the old one is deleted', async ({ page }) => {
+  await openTiles(page, 1)
+  await button(page, 'Edit Tile 1').click()
+  await pick(page, 'Choose file', wavFile('bell', tone(500, 0.2)))
+  await button(page, 'Save').click()
+  await expect(page.getByRole('dialog')).toContainText('1 audio file')
+  await button(page, 'Replace').click()
+  await expect(button(page, 'Play Tile 1')).toContainText('0.2 s')
+})

@@ -2,7 +2,7 @@
 import { View } from 'react-native'
 import { blend, legibleOn, tint } from '@/lib/colors'
 import { lengthText } from '@/lib/wording'
-import type { Send } from '@/playback/commands'
+import { tapMeans, type Send } from '@/playback/commands'
 import type { PlayState } from '@/playback/live'
 import { GlyphButton } from '@/ui/Button'
 import type { MoveProps } from '@/ui/DragGrid'
@@ -74,7 +74,7 @@ export function Tile(props: Props) {
       } as const)
     : {
         label: `${restarts ? 'Restart' : live ? 'Stop' : 'Play'} ${name}`,
-        onPress: () => fire(live && !restarts ? 'stop' : 'play'),
+        onPress: () => fire(tapMeans(tile.state, tile.restartOnTap)),
         onPressIn: onTouch,
       }
   const glyph: GlyphName = missing ? 'link-off' : paused ? 'pause' : live ? 'stop' : 'play-arrow'
@@ -184,7 +184,7 @@ const useStyles = themed((paint) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    marginTop: 4,
+    marginTop: 2,
   },
   kind: { flex: 1 },
   time: { fontFamily: FACES.mono },

@@ -68,12 +68,12 @@ test('a tile plays, is paused by a hold, comes back with Resume, and stops with 
 test('a screen reader can move a tile and set its volume', async () => {
   const path = await openBoard()
   await doAction(await find('button', 'Play Bell'), 'earlier')
-  await doAction(await find('slider', 'Door volume'), 'decrement')
+  await doAction(await find('adjustable', 'Door volume'), 'decrement')
 
   screen.unmount()
   await reopenApp(path)
-  expect(await find('slider', 'Door volume')).toHaveAccessibilityValue({ now: 75 })
-  const order = screen.getAllByRole('slider').map(({ props }) => props['aria-label'])
+  expect(await find('adjustable', 'Door volume')).toHaveAccessibilityValue({ now: 75 })
+  const order = screen.getAllByRole('adjustable').map(({ props }) => props['aria-label'])
   expect(order).toEqual(['Rain volume', 'Bell volume', 'Door volume'])
 })
 

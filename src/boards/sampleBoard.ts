@@ -12,6 +12,7 @@ import thunder from '@assets/samples/thunder.ogg'
 import wind from '@assets/samples/wind.ogg'
 import { readRows, saveOrThrow } from '@/db/catalog'
 import { put } from '@/db/changes'
+import { LOOP_DEFAULTS } from '@/db/defaults'
 import { importBundled } from '@/library/adding'
 import { appendTracks, newPlaylist } from '@/playlists/rows'
 import { appendPlayers, builtInTypes, newBoard } from './rows'
@@ -37,8 +38,6 @@ const SAMPLES: Sample[] = [
   { asset: drums, name: 'War Drums', use: 'Combat' },
 ]
 
-const LOOP = { loop: true, fadeInMs: 2000, fadeOutMs: 2000 }
-
 /** Resolves to the new board's id. */
 export async function addSampleBoard(): Promise<string> {
   const files = await importBundled(SAMPLES)
@@ -51,7 +50,7 @@ export async function addSampleBoard(): Promise<string> {
     const types = builtInTypes(board.id)
     const [ambient, sfx, music] = types.map(({ id }) => id)
     const tiles = sounds.flatMap(({ name, audioFileId, use }) => {
-      if (use === 'loop') return [{ name, audioFileId, typeId: ambient, ...LOOP }]
+      if (use === 'loop') return [{ name, audioFileId, typeId: ambient, ...LOOP_DEFAULTS }]
       return use === 'effect' ? [{ name, audioFileId, typeId: sfx }] : []
     })
     const playlists = ['Tavern', 'Combat'].flatMap((name, position) => {

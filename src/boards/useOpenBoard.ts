@@ -1,15 +1,16 @@
 // What holds while a board is the screen in front.
 import { useFocusEffect } from 'expo-router'
 import { useCallback } from 'react'
-import { adjust, readRows, useCatalog } from '@/db/catalog'
+import { jot, readRows, useCatalog } from '@/db/catalog'
 import { preferencesOf } from '@/db/select'
 import { checkStoredFiles } from '@/library/missing'
 import { keepScreenOn } from '@/platform/screenOn'
 import { listenForKeys } from '@/platform/keys'
+import { tapMeans } from '@/playback/commands'
 import { tileState, useLive } from '@/playback/live'
 import { send } from '@/playback/send'
 import { useLatest } from '@/ui/useLatest'
-import { select } from './selection'
+import { select, useSelection } from './selection'
 
 const NUMBER_KEYS = [...'1234567890']
 
@@ -17,12 +18,10 @@ export function useOpenBoard(boardId: string, visible: readonly string[]) {
   const keepAwake = useCatalog((catalog) => preferencesOf(catalog).keepAwake)
 
   const fireByKey = useLatest((key: string) => {
-    const playerId = visible[NUMBER_KEYS.indexOf(key)]
-    if (playerId === undefined) return false
-    const stops =
-      tileState(useLive.getState(), playerId) !== 'stopped' &&
-      !readRows().players.get(playerId)?.restartOnTap
-    send({ t: stops ? 'stop' : 'play', playerId })
+    const player = readRows().players.get(visible[NUMBER_KEYS.indexOf(key)] ?? '')
+    if (!player || useSelection.getState()) return false
+    const state = tileState(useLive.getState(), player.id)
+    send({ t: tapMeans(state, player.restartOnTap), playerId: player.id })
     return true
   })
 
@@ -31,7 +30,7 @@ export function useOpenBoard(boardId: string, visible: readonly string[]) {
   useFocusEffect(
     useCallback(() => {
       useLive.setState({ boardId })
-      adjust('boards', boardId, { lastUsedAt: Date.now() })
+      jot('boards', boardId, { lastUsedAt: Date.now() })
       void checkStoredFiles()
       return () => select(null)
     }, [boardId]),

@@ -6,7 +6,8 @@ import { NAME_LIMITS, PLAYER_DEFAULTS } from '@/db/defaults'
 import { builtInTypeOf } from '@/db/select'
 import type { AudioFile, SoundPlayer } from '@/db/tables'
 import { nameProblem, shortened, tidyName } from '@/lib/names'
-import { releaseFiles } from '@/library/release'
+import { filesFreedBy, freedText, releaseFiles } from '@/library/release'
+import { confirmLoss } from '@/ui/ask'
 import { useLatest } from '@/ui/useLatest'
 import { appendPlayers } from './rows'
 
@@ -45,13 +46,17 @@ export function usePlayerForm(boardId: string, player: SoundPlayer | undefined) 
     void stored.then((file) => {
       if (file) seenFileIds.current.push(file.id)
       if (copying.current !== stored) return
+      if (!file) copying.current = null
       if (file) edit({ audioFileId: file.id })
       else setEdits((before) => (before.name === suggested ? { ...before, name: '' } : before))
     })
   }
 
-  const store = useLatest((audioFileId: string | undefined = values.audioFileId) => {
+  const store = useLatest(async (audioFileId: string | undefined = values.audioFileId) => {
     if (!audioFileId || nameProblem(values.name, NAME_LIMITS.player)) return false
+    const replaced = player && player.audioFileId !== audioFileId ? [player.id] : []
+    const loss = freedText(filesFreedBy(readRows(), { playerIds: replaced }))
+    if (loss && !(await confirmLoss('Replace its audio?', loss, 'Replace'))) return false
     const checked = { name: tidyName(values.name), audioFileId }
     return save((catalog) => [
       player
@@ -63,10 +68,11 @@ export function usePlayerForm(boardId: string, player: SoundPlayer | undefined) 
   /** Waits for a file that is still being copied. Resolves to whether the player was stored. */
   async function submit() {
     setSaving(true)
-    const file = await copying.current
-    copying.current = null
+    const pending = copying.current
+    const file = await pending
     setTried(true)
-    const stored = await store(file?.id)
+    // A refused file has just said why, which leaving would hide.
+    const stored = !(pending && !file) && (await store(file?.id))
     setSaving(stored)
     return stored
   }

@@ -3,7 +3,7 @@ import { appendPlayers, builtInTypes, newBoard } from '@/boards/rows'
 import { appendTracks, newPlaylist } from '@/playlists/rows'
 import { audioFileRow } from '@test/rows'
 import { sqliteDouble } from '@test/native/sqlite'
-import { adjust, openCatalog, readRows, save, saveFailed } from './catalog'
+import { adjust, jot, openCatalog, readRows, save, saveFailed } from './catalog'
 import { drop, patch, put } from './changes'
 import { inTurn } from './connection'
 import { readCatalog } from './persist'
@@ -93,4 +93,18 @@ test('an adjustment that cannot be stored goes back to the stored value', async 
   adjust('players', player.id, { volume: 5 })
   await settled()
   expect(readRows().players.get(player.id).volume).toBe(80)
+})
+
+test('only what the user asked for is reported when it cannot be stored', async () => {
+  const board = await furnishedBoard()
+  const report = jest.fn()
+  const stop = saveFailed.listen(report)
+  sqliteDouble.connection.pragma('query_only = ON')
+  jot('boards', board.id, { lastUsedAt: 1 })
+  await settled()
+  expect(report).toHaveBeenCalledTimes(0)
+  adjust('boards', board.id, { boardEffectMix: 1 })
+  await settled()
+  stop()
+  expect(report).toHaveBeenCalledTimes(1)
 })

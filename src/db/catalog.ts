@@ -57,14 +57,17 @@ export async function save(plan: Plan): Promise<boolean> {
 }
 
 let flushWaiting = false
+const unasked = new WeakSet<Change>()
 
 async function flush() {
   flushWaiting = true
   let batch: [string, Change][] = []
-  await save(() => {
+  await saveOrThrow(() => {
     flushWaiting = false
     batch = [...unsaved]
     return batch.map(([, change]) => change)
+  }).catch((error: unknown) => {
+    if (batch.some(([, change]) => !unasked.has(change))) saveFailed.emit(error)
   })
   for (const [key, change] of batch) if (unsaved.get(key) === change) unsaved.delete(key)
   publish()
@@ -76,6 +79,13 @@ async function flush() {
  */
 export const adjust = <T extends TableName>(table: T, id: string, values: Values<T>) =>
   adjustAll([patch(table, id, values)])
+
+/** An adjustment that the user did not ask for, so its failure is no news to them. */
+export function jot<T extends TableName>(table: T, id: string, values: Values<T>) {
+  const change = patch(table, id, values)
+  unasked.add(change)
+  adjustAll([change])
+}
 
 /** Several adjustments that show as one. */
 export function adjustAll(patches: readonly Patch[]): void {

@@ -23,6 +23,9 @@ export const PLAYER_DEFAULTS = {
   effectMix: DEFAULT_ROOM_MIX,
 } satisfies Partial<SoundPlayer>
 
+/** What a tile gets when the app makes it a loop. */
+export const LOOP_DEFAULTS = { loop: true, fadeInMs: 2000, fadeOutMs: 2000 }
+
 export const PLAYLIST_DEFAULTS = {
   volume: 80,
   shuffle: false,

@@ -50,8 +50,11 @@ export const preferencesOf = (catalog: Catalog) =>
 export const typeOf = (catalog: Catalog, { typeId }: { typeId: string | null }) =>
   typeId === null ? undefined : catalog.soundTypes.get(typeId)
 
+export const builtInAmong = (types: readonly RowOf<'soundTypes'>[], kind: BuiltInType) =>
+  types.find((type) => type.builtIn && type.sortOrder === BUILT_IN_TYPES[kind])
+
 export const builtInTypeOf = (catalog: Catalog, board: string, kind: BuiltInType) =>
-  typesOf(catalog, board).find((type) => type.builtIn && type.sortOrder === BUILT_IN_TYPES[kind])
+  builtInAmong(typesOf(catalog, board), kind)
 
 /** The position for a row added after `siblings`, which are in order. */
 export const positionAfter = (siblings: readonly { position: number }[]) =>

@@ -31,3 +31,10 @@ export function nameProblem(typed: string, limit: number): string | null {
 }
 
 export const copyName = (name: string, limit: number) => `${shortened(name, limit - 5)} copy`
+
+/** Compares with `<` as people sort: 2 before 10, and no regard to case or accents. */
+export const naturalKey = (text: string) =>
+  searchKey(text).replace(/\d+/g, (digits) => digits.padStart(12, '0'))
+
+export const compareKeys = <Key extends string | number>(a: Key, b: Key) =>
+  a < b ? -1 : a > b ? 1 : 0

@@ -34,7 +34,7 @@ export function StorageRows() {
       {unused.length > 0 && (
         <ListRow
           label="Delete unused files"
-          detail={`${countText(unused.length, 'file')} on no board or playlist · ${sizeText(storedBytes(unused))}`}
+          detail={`${countText(unused.length, 'kept file')} on no board or playlist · ${sizeText(storedBytes(unused))}`}
           glyph="cleaning-services"
           onPress={() => void askToDeleteFiles(unused)}
         />

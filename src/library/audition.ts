@@ -7,6 +7,7 @@ import { causeText } from '@/lib/wording'
 import { openAuditionPlayer, systemPlays } from '@/platform/auditionPlayer'
 import type { SourceFile } from '@/platform/fileTypes'
 import { storedSource } from '@/platform/sourceFiles'
+import { allStopped } from '@/playback/live'
 import { notifyProblem } from '@/ui/notices'
 import type { Candidate } from './importing/examine'
 
@@ -114,6 +115,8 @@ export function stopAudition() {
   useAudition.getState().listening?.stop()
   useAudition.setState({ sound: null, listening: null })
 }
+
+allStopped.listen(stopAudition)
 
 export async function audition(chosen: Audible, fromMs = 0) {
   stopAudition()

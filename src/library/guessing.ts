@@ -1,7 +1,7 @@
 // A first guess at a new tile's type and Loop, from where its file lay and what it is called.
 import type { BuiltInType } from '@/db/defaults'
 import type { SoundType } from '@/db/tables'
-import { BUILT_IN_TYPES } from '@/db/defaults'
+import { builtInAmong } from '@/db/select'
 import { searchKey } from '@/lib/names'
 
 const LONGEST_EFFECT_MS = 20_000
@@ -46,8 +46,7 @@ export function guessLoop(clues: Clues): boolean {
 }
 
 export function guessType(clues: Clues, types: readonly SoundType[]): SoundType | undefined {
-  const builtIn = (kind: BuiltInType) =>
-    types.find((type) => type.builtIn && type.sortOrder === BUILT_IN_TYPES[kind])
+  const builtIn = (kind: BuiltInType) => builtInAmong(types, kind)
   const hints = hintsOf(clues).map(words)
 
   for (const [index, hint] of hints.entries()) {

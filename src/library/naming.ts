@@ -1,5 +1,5 @@
 // Default names, and the order that people expect of them.
-import { searchKey, shortened, tidyName } from '@/lib/names'
+import { compareKeys, naturalKey, shortened, tidyName } from '@/lib/names'
 
 export const FILE_NAME_LIMIT = 200
 
@@ -16,12 +16,6 @@ export function defaultName(fileName: string): string {
   const name = tidyName(spaced.replace(TRACK_NUMBER, '')) || tidyName(stem) || 'Untitled'
   return shortened(name, FILE_NAME_LIMIT)
 }
-
-/** Compares with `<` as people sort: 2 before 10, and no regard to case or accents. */
-export const naturalKey = (text: string) =>
-  searchKey(text).replace(/\d+/g, (digits) => digits.padStart(12, '0'))
-
-export const compareKeys = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0)
 
 /** Keeps a folder's subfolders next to it. */
 export const folderKey = (folder: string | null) => naturalKey(folder ?? '').replace(/\//g, '\x01')

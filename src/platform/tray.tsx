@@ -32,6 +32,8 @@ export interface TrayFrameProps {
 
 const MOST_WIDTH = 560
 const LEAVING = FadeOut.duration(120)
+/** The default spring takes touches for long after the sheet looks gone. */
+const SLIDE = { duration: 220 }
 const TALL = ['88%']
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
@@ -71,7 +73,12 @@ export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameP
   }, [closings])
 
   const content = (
-    <View aria-label={label} style={{ flex: tall ? 1 : 0, paddingBottom: insets.bottom }}>
+    // Android lets a touch through a view with no background, to the backdrop that closes the sheet.
+    <View
+      aria-label={label}
+      collapsable={false}
+      style={{ flex: tall ? 1 : 0, paddingBottom: insets.bottom, backgroundColor: colors.sheet }}
+    >
       {children}
     </View>
   )
@@ -81,6 +88,7 @@ export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameP
       accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       exiting={LEAVING}
+      pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
     >
       <BottomSheet
@@ -93,6 +101,7 @@ export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameP
         // Sliders and lists inside keep their own drags; the handle and backdrop close it.
         enableContentPanningGesture={false}
         enablePanDownToClose
+        animationConfigs={SLIDE}
         keyboardBlurBehavior="restore"
         topInset={insets.top}
         style={{ marginHorizontal: Math.max(0, (width - MOST_WIDTH) / 2) }}

@@ -1,4 +1,5 @@
 // What a tile, the dock, a remote client, a key or the lock screen can ask for.
+import type { PlayState } from './live'
 
 export type PlaylistAction = 'play' | 'pause' | 'next' | 'previous'
 
@@ -14,5 +15,9 @@ export type Command =
   | { t: 'playlist'; action: PlaylistAction; playlistId?: string }
   /** `position` is an index into the whole board. */
   | { t: 'reorder'; playerId: string; position: number }
+
+/** What a tap on a tile asks for. */
+export const tapMeans = (state: PlayState, restartOnTap: boolean) =>
+  state === 'stopped' || restartOnTap ? 'play' : 'stop'
 
 export type Send = (command: Command) => void

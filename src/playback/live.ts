@@ -56,5 +56,8 @@ export interface Play {
 
 export const playStarted = createSignal<Play>()
 
+/** Stop all was pressed, for what sounds outside the mix. */
+export const allStopped = createSignal()
+
 /** Something the user should be told about playback, in words. */
 export const playRefused = createSignal<string>()

@@ -5,22 +5,25 @@ import { inOrder, playersOf } from '@/db/select'
 import { moved } from '@/lib/lists'
 import { commandPlaylist, stopPlaylist } from '@/playlists/deck'
 import type { Command } from './commands'
-import { useLive } from './live'
+import { allStopped, useLive } from './live'
 import { playTile, stopTiles } from './tiles'
 import { setHeld } from './voices'
 
 export const STOP_ALL_FADE_MS = 500
 
-/** Everything fades. Pressed again during that fade, or with only fades left, it cuts. */
+let fadingUntil = 0
+
+/** Everything fades. Pressed again during that fade, it cuts. */
 function stopAll() {
-  const { tiles, playlist, held } = useLive.getState()
-  const anyPlaying =
-    playlist?.state === 'playing' || [...tiles.values()].some(({ phase }) => phase !== 'fading')
-  const fadeMs = anyPlaying && !held ? STOP_ALL_FADE_MS : 0
+  const { tiles, held } = useLive.getState()
+  const now = soundEngine().now()
+  const fadeMs = held || now < fadingUntil ? 0 : STOP_ALL_FADE_MS
+  fadingUntil = now + fadeMs / 1000
   stopTiles(tiles.keys(), fadeMs)
   stopPlaylist(fadeMs)
   soundEngine().effects.cutTails(fadeMs)
   setHeld(false)
+  allStopped.emit()
 }
 
 function chooseRoom({ effectId, mix, playerId }: Extract<Command, { t: 'effect' }>) {

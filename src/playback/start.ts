@@ -5,9 +5,10 @@ import { listenForKeys } from '@/platform/keys'
 import { followPlaylistEdits } from '@/playlists/deck'
 import { notifyProblem } from '@/ui/notices'
 import { gainOf } from './levels'
-import { playRefused } from './live'
+import { isSounding, playRefused, useLive } from './live'
 import { send } from './send'
 import { followTileEdits } from './tiles'
+import { setHeld } from './voices'
 
 const STOP_ALL_KEY = 's'
 
@@ -21,6 +22,8 @@ export function startPlayback() {
     if (stops) send({ t: 'stop' })
     return stops
   })
+  // With nothing left to resume, a hold would only silence what comes next.
+  useLive.subscribe((live, before) => isSounding(before) && !isSounding(live) && setHeld(false))
   playRefused.listen(notifyProblem)
   useCatalog.subscribe((catalog, before) => {
     if (catalog.settings !== before.settings) applyMaster()

@@ -23,7 +23,7 @@ async function tiles(...values) {
     (each, index) => world.player(board, file, { name: `${index}`, ...each }).id,
   )
   await openWorld(world)
-  await fakeEngine.advance(100)
+  await fakeEngine.advance(1000)
   fakeEngine.reset()
   plays = []
   refusals = []
@@ -143,4 +143,20 @@ test('a file found missing is marked in silence, and one that will not decode is
   await play(id)
   expect(readRows().audioFiles.get(audioFileId).missing).toBe(true)
   expect([plays, refusals]).toEqual([[], ['“0” could not be played.']])
+})
+
+test('the first Stop all fades even what was already fading', async () => {
+  const [id] = await tiles({ loop: true, fadeOutMs: 5000 })
+  await play(id)
+  await stop(id, 100)
+  await stop(undefined, 400)
+  expect(fakeEngine.sounding()).toHaveLength(1)
+})
+
+test('a hold ends with the last sound that it paused', async () => {
+  const [id] = await tiles({ loop: true })
+  await play(id)
+  setHeld(true)
+  await stop(id)
+  expect([useLive.getState().held, fakeEngine.paused]).toEqual([false, false])
 })

@@ -1,5 +1,5 @@
 // Where each playlist stands. The track and time are stored; the shuffle history lasts until quit.
-import { adjust } from '@/db/catalog'
+import { jot } from '@/db/catalog'
 import { tracksOf } from '@/db/select'
 import type { AudioFile, Catalog, Playlist, PlaylistTrack } from '@/db/tables'
 import { opening, placeAt, stepOn, type Lineup, type Place } from './order'
@@ -55,7 +55,7 @@ export function bookmarkOf(catalog: Catalog, playlist: Playlist): Bookmark | nul
 export function keepBookmark(playlistId: string, bookmark: Bookmark | null) {
   if (bookmark) kept.set(playlistId, bookmark)
   else kept.delete(playlistId)
-  adjust('playlists', playlistId, {
+  jot('playlists', playlistId, {
     currentTrackId: bookmark?.place.track.id ?? null,
     resumeAtMs: Math.round(bookmark?.atMs ?? 0),
   })

@@ -6,7 +6,7 @@ import { NAME_LIMITS } from '@/db/defaults'
 import { inOrder, playlistsOf, tracksOf } from '@/db/select'
 import type { AudioFile, PlaylistTrack } from '@/db/tables'
 import { moved } from '@/lib/lists'
-import { copyName, searchKey } from '@/lib/names'
+import { compareKeys, copyName, naturalKey } from '@/lib/names'
 
 export const renamePlaylist = (playlistId: string, name: string) =>
   save([patch('playlists', playlistId, { name })])
@@ -60,10 +60,6 @@ export const restoreTrack = (track: PlaylistTrack, index: number) =>
 /** What a track is sorted by, least first. */
 export type TrackOrder = (file: AudioFile, track: PlaylistTrack) => string | number
 
-/** Pads numbers, so that "Battle 2" comes before "Battle 10". */
-const naturalKey = (name: string) =>
-  searchKey(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'))
-
 export const TRACK_ORDERS = {
   name: (file) => naturalKey(file.displayName),
   // Names lose their leading track numbers on import, so this is an album's own order.
@@ -85,7 +81,7 @@ export const sortTracks = (playlistId: string, order: TrackOrder) =>
         const file = catalog.audioFiles.get(track.audioFileId)
         return file ? [{ track, key: order(file, track) }] : []
       })
-      .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+      .sort((a, b) => compareKeys(a.key, b.key))
       .map(({ track }) => track)
     return [inOrder('tracks', sorted)]
   })

@@ -9,7 +9,8 @@ import { noteTouch } from '@/sessions/touch'
 import { PACE, useCalm } from '@/ui/motion'
 import { Notices } from '@/ui/notices'
 import { themed, usePaint } from '@/ui/paint'
-import { OpenTrays, useAnyTrayOpen } from '@/ui/trays'
+import { useTrayCount } from '@/ui/Tray'
+import { OpenTrays } from '@/ui/trays'
 import { Footing } from './Footing'
 import { launch, useLaunch } from './launch'
 import { LaunchTrouble } from './LaunchTrouble'
@@ -20,7 +21,7 @@ function Screens() {
   const paint = usePaint()
   const calm = useCalm()
   // Android has no modal views: what a sheet covers must hide itself from the screen reader.
-  const covered = useAnyTrayOpen()
+  const covered = useTrayCount((count) => count > 0)
   const styles = useStyles()
   return (
     <View

@@ -1,6 +1,6 @@
 // What stays under the thumb: the dock, and beneath it the tab bar or the board's own bar.
 import { usePathname } from 'expo-router'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCatalog } from '@/db/catalog'
 import { EffectsControl } from '@/effects/EffectsControl'
@@ -16,6 +16,9 @@ import { TabBar, TABS } from './TabBar'
 export function Footing() {
   const path = usePathname()
   const styles = useStyles()
+  // A phone on its side has no height to spare.
+  const short = useWindowDimensions().height < 500
+  const part = short && styles.half
   const { bottom, left, right } = useSafeAreaInsets()
   const boardId = useCatalog(({ boards }) => boards.get(path.replace('/board/', ''))?.id)
   const onTab = TABS.some((tab) => tab.path === path)
@@ -32,11 +35,19 @@ export function Footing() {
         { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <View style={styles.column}>
-        {docked && <Dock transport={!onPlaylist}>{!boardId && <RecordingBadge inline />}</Dock>}
-        {onTab && <TabBar current={path} />}
+      <View style={short ? styles.sideBySide : styles.column}>
+        {docked && (
+          <View style={part}>
+            <Dock transport={!onPlaylist}>{!boardId && <RecordingBadge inline />}</Dock>
+          </View>
+        )}
+        {onTab && (
+          <View style={part}>
+            <TabBar current={path} />
+          </View>
+        )}
         {boardId && (
-          <View style={styles.boardBar}>
+          <View style={[styles.boardBar, part]}>
             <SessionControl boardId={boardId} />
             <RecordingBadge />
             <ServerControl />
@@ -51,5 +62,7 @@ export function Footing() {
 const useStyles = themed((paint) => ({
   footing: { borderTopWidth: 1, borderColor: paint.hairline, backgroundColor: paint.well },
   column: { width: '100%', maxWidth: 760, alignSelf: 'center' },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
   boardBar: { flexDirection: 'row', alignItems: 'center' },
 }))

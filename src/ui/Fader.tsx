@@ -95,7 +95,8 @@ export function Fader(props: FaderProps) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // Not role="slider", which VoiceOver cannot adjust. The browser reads this as one.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={label}
         aria-valuemin={min}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { create } from 'zustand'
 import { TrayFrame } from '@/platform/tray'
 import { GlyphButton } from './Button'
 import { usePaint } from './paint'
@@ -15,8 +16,16 @@ interface Props {
   children: ReactNode
 }
 
+export const useTrayCount = create<number>(() => 0)
+
+const count = (change: number) => useTrayCount.setState((open) => open + change, true)
+
 /** A bottom sheet. Show it through `openTray`, which mounts it above every screen. */
 export function Tray({ overline, title, tall, onClose, children }: Props) {
+  useEffect(() => {
+    count(1)
+    return () => count(-1)
+  }, [])
   return (
     <TrayFrame label={title} colors={usePaint()} tall={tall} onClose={onClose}>
       <View style={styles.header}>

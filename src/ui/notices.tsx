@@ -1,6 +1,6 @@
 // The one toast.
 import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { AccessibilityInfo, Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
 import { arrival } from '@/platform/moving'
@@ -41,6 +41,8 @@ export const notify = (message: string, action?: NoticeAction, onLapse?: () => v
 
 export function notifyProblem(message: string, action?: NoticeAction) {
   feel('refuse')
+  // On a phone the keyboard would cover it.
+  if (Keyboard.isVisible()) Keyboard.dismiss()
   show({ message, problem: true, action })
 }
 

@@ -1,9 +1,9 @@
 // Sorts, filters and searches the Library. Keys and orders are kept, so a keystroke is one scan.
 import { readRows } from '@/db/catalog'
 import type { AudioFile, Catalog } from '@/db/tables'
-import { searchFor, searchKey } from '@/lib/names'
+import { compareKeys, naturalKey, searchFor, searchKey } from '@/lib/names'
 import { pace } from '@/lib/pace'
-import { compareKeys, folderKey, naturalKey } from '../naming'
+import { folderKey } from '../naming'
 import { countUses } from '../usage'
 
 export const ORDERS = { name: 'Name', newest: 'Newest', longest: 'Longest', largest: 'Largest' }

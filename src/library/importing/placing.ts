@@ -1,13 +1,11 @@
 // Turns stored files into tiles and tracks, leaving out what is there already.
 import { appendPlayers, type PlayerDraft } from '@/boards/rows'
 import { patch, put, type Change } from '@/db/changes'
-import { NAME_LIMITS } from '@/db/defaults'
+import { LOOP_DEFAULTS, NAME_LIMITS } from '@/db/defaults'
 import { playersOf, playlistsOf, tracksOf } from '@/db/select'
 import type { AudioFile, Catalog } from '@/db/tables'
 import { foldCase, shortened, tidyName } from '@/lib/names'
 import { appendTracks, newPlaylist } from '@/playlists/rows'
-
-const LOOP_FADE_MS = 2000
 
 export type Destination = { kind: 'library' } | { kind: 'board' | 'playlist'; id: string }
 
@@ -40,7 +38,7 @@ const draftOf = (catalog: Catalog, { file, choice }: Placement): PlayerDraft => 
   name: shortened(choice.name, NAME_LIMITS.player),
   audioFileId: file.id,
   typeId: catalog.soundTypes.get(choice.typeId ?? '')?.id ?? null,
-  ...(choice.loop && { loop: true, fadeInMs: LOOP_FADE_MS, fadeOutMs: LOOP_FADE_MS }),
+  ...(choice.loop && LOOP_DEFAULTS),
 })
 
 interface Placed {
