@@ -10,8 +10,9 @@ const SOURCE = ['{app,src,desktop}/**/*.{ts,tsx}']
 /** The lower layers, each with the only other folders of `src` it may import. */
 const LAYERS = {
   lib: [],
+  formats: ['lib', 'platform'],
   db: ['lib', 'platform'],
-  audio: ['lib', 'platform', 'library/formats'],
+  audio: ['lib', 'platform', 'formats'],
   platform: ['lib', 'audio'],
   ui: ['lib', 'platform'],
 }

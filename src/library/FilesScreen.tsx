@@ -25,7 +25,7 @@ import { askToDeleteFiles, askWhereToAdd, keepFiles } from './browsing/fileActio
 import { FileBrowser } from './browsing/FileBrowser'
 import { showFile } from './browsing/FileTray'
 import { useListing, type Listing } from './browsing/useListing'
-import { ACCEPTED } from './formats/types'
+import { ACCEPTED } from '@/formats/types'
 import { WorkMeter } from './importing/ImportTray'
 import { showImport, useImport } from './importing/stage'
 import { checkStoredFiles, relinkFolder } from './missing'

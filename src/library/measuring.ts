@@ -8,7 +8,7 @@ import { decodeBytes } from '@/platform/decoding'
 import type { ByteSource } from '@/platform/fileTypes'
 import { storedSource } from '@/platform/sourceFiles'
 import { useLive } from '@/playback/live'
-import { joined } from './formats/bytes'
+import { joined } from '@/formats/bytes'
 import { barOf, BARS, outlineOf, type Bar, type Outline } from './outline'
 import { betweenStores } from './storing'
 
@@ -23,7 +23,7 @@ const SAVE_EVERY_MS = 1000
 async function barsOf(file: AudioFile, source: ByteSource): Promise<Bar[]> {
   const bars = []
   const samples = (file.durationMs / 1000) * Math.max(48000, file.sampleRate) * file.channels
-  const { identify } = await import('./formats/identify')
+  const { identify } = await import('@/formats/identify')
   const { excerpt, seconds } = await identify(source)
 
   if (samples <= MOST_SAMPLES_WHOLE && source.size <= LARGEST_READ_WHOLE) {

@@ -1,7 +1,7 @@
 // Cuts the AAC in an M4A file into pieces of raw AAC.
 import { within } from '@/lib/numbers'
-import { buffered, joined, tagAt, viewOf } from '@/library/formats/bytes'
-import { aacSetup, adtsHeader, boxes, framesOf, readIndex } from '@/library/formats/m4a'
+import { buffered, joined, tagAt, viewOf } from '@/formats/bytes'
+import { aacSetup, adtsHeader, boxes, framesOf, readIndex } from '@/formats/m4a'
 import type { ByteSource } from '@/platform/fileTypes'
 import type { Clip } from '../types'
 import { WARM_UP, type Cutter } from './marks'

@@ -1,5 +1,5 @@
-import { tagBytes, viewOf } from '@/library/formats/bytes'
-import { chunk } from '@/library/formats/wav'
+import { tagBytes, viewOf } from '@/formats/bytes'
+import { chunk } from '@/formats/wav'
 
 const FLOAT_FORMAT = 3
 

@@ -1,6 +1,6 @@
 // Cutting a file into pieces that decode by themselves, at places whose time is known.
 import { within } from '@/lib/numbers'
-import { BLOCK, joined } from '@/library/formats/bytes'
+import { BLOCK, joined } from '@/formats/bytes'
 import type { ByteSource } from '@/platform/fileTypes'
 import type { Seconds } from '../types'
 

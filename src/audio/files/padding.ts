@@ -1,7 +1,7 @@
 // MP3 and AAC encoders pad the sound at both ends. Left in, the padding is a gap in every loop.
-import { BLOCK, skipTags, tagAt, viewOf } from '@/library/formats/bytes'
-import { boxes, readIndex } from '@/library/formats/m4a'
-import { declared, findFrame } from '@/library/formats/mp3'
+import { BLOCK, skipTags, tagAt, viewOf } from '@/formats/bytes'
+import { boxes, readIndex } from '@/formats/m4a'
+import { declared, findFrame } from '@/formats/mp3'
 import type { ByteSource } from '@/platform/fileTypes'
 import type { Clip, Seconds } from '../types'
 

@@ -1,7 +1,7 @@
 // A stored file, in words.
 import type { AudioFile } from '@/db/tables'
 import { sizeText } from '@/lib/wording'
-import type { Codec } from '../formats/types'
+import type { Codec } from '@/formats/types'
 
 const CODEC_NAMES: Record<Codec, string> = {
   mp3: 'MP3',

@@ -5,7 +5,7 @@ import { fewAtOnce, pace } from '@/lib/pace'
 import { causeText, sizeText } from '@/lib/wording'
 import { decodeBytes, TRIED_FIRST, UNPLAYABLE } from '@/platform/decoding'
 import type { SourceFile } from '@/platform/fileTypes'
-import { damaged, Refusal, unsupported, type Extension } from '../formats/types'
+import { damaged, Refusal, unsupported, type Extension } from '@/formats/types'
 import { inNaturalOrder } from '../naming'
 import { filesByHash } from '../usage'
 
@@ -42,7 +42,7 @@ async function check(source: SourceFile): Promise<Candidate> {
     const over = sizeText(source.size - LARGEST_FILE)
     throw new Refusal(`It is too big: ${over} over the limit of ${sizeText(LARGEST_FILE)}.`)
   }
-  const { identify } = await import('../formats/identify')
+  const { identify } = await import('@/formats/identify')
   const { extension, codec, sampleRate, channels, seconds, title, excerpt } = await identify(source)
   const unplayable = UNPLAYABLE[codec]
   if (unplayable) throw unsupported(unplayable)

@@ -1,7 +1,7 @@
 // Imports without the import sheet: one file for an editor or a relink, or a bundled sound.
 import type { AudioFile } from '@/db/tables'
 import type { SourceFile } from '@/platform/fileTypes'
-import { ACCEPTED } from '../formats/types'
+import { ACCEPTED } from '@/formats/types'
 import { defaultName } from '../naming'
 import { releaseFiles } from '../release'
 import { spaceText, type Job } from './copying'
