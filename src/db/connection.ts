@@ -32,7 +32,7 @@ export async function connect(): Promise<void> {
   connection = undefined
   const sqlite = await openDatabaseAsync(DATABASE_NAME)
   try {
-    await migrate(sqlite)
+    await migrate(sqlite, async (source) => (await execute(sqlite, source, []))[0] as number[])
     await sqlite.execAsync('PRAGMA foreign_keys = ON')
   } catch (error) {
     await sqlite.closeAsync()

@@ -1,15 +1,37 @@
-// Brings a database up to this release's format. `user_version` counts the steps applied.
+// Checks a database and brings it up to this release's format. One that fails is left untouched.
 import type { SQLiteDatabase } from 'expo-sqlite'
+import { listStored } from '@/platform/audioFolder'
 import steps from './migrations/steps.json'
 
+/** `user_version` counts the steps applied. */
 export const DATABASE_VERSION = steps.length
 
-export async function migrate(sqlite: SQLiteDatabase): Promise<void> {
-  const row = await sqlite.getFirstAsync<{ user_version: number }>('PRAGMA user_version')
-  const found = row?.user_version ?? 0
+/** Clean-up deletes the audio that these tables do not mention, so they have to be whole. */
+const GUARDED_TABLES = ['audio_files', 'players', 'tracks']
+
+const HEALTH = `SELECT (SELECT count(*) FROM settings), ${GUARDED_TABLES.map(
+  (table) => `(SELECT quick_check FROM pragma_quick_check('${table}')) = 'ok'`,
+).join(' AND ')}`
+
+/** The first launch stores the settings before any audio, so audio without them means a loss. */
+async function refuseIfAudioRemains() {
+  if ((await listStored()).length === 0) return
+  throw new Error('The database is empty or gone, but your audio is still here.')
+}
+
+/** `ask` gives the first row of a query. */
+export async function migrate(
+  sqlite: SQLiteDatabase,
+  ask: (source: string) => Promise<number[]>,
+): Promise<void> {
+  const [found = 0] = await ask('PRAGMA user_version')
   if (found > DATABASE_VERSION) {
     throw new Error('Your data was saved by a newer version of the app. Update the app to open it.')
   }
+  const [settings, whole] = found === 0 ? [0, 1] : await ask(HEALTH)
+  if (!whole) throw new Error('The database is damaged.')
+  if (!settings) await refuseIfAudioRemains()
+
   for (const [index, step] of steps.entries()) {
     if (index < found) continue
     await sqlite.withTransactionAsync(() =>

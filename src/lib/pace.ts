@@ -21,3 +21,16 @@ export async function fewAtOnce<Item>(
   }
   await Promise.all(Array.from({ length: width }, lane))
 }
+
+/** `fewAtOnce` for work that can fail: nothing starts after a failure, and what had started ends. */
+export async function everyFewAtOnce<Item>(
+  items: readonly Item[],
+  width: number,
+  work: (item: Item) => Promise<void>,
+): Promise<void> {
+  const failures: unknown[] = []
+  await fewAtOnce(items, width, async (item) => {
+    if (failures.length === 0) await work(item).catch((error: unknown) => failures.push(error))
+  })
+  if (failures.length > 0) throw failures[0]
+}

@@ -2,9 +2,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { AppState } from 'react-native'
 
 /** Stops the screen from sleeping. Returns a function that lets it again. */
-export function keepScreenOn(): () => void {
+export function keepScreenOn(holder?: string): () => void {
   // The system may refuse, on low battery say; the screen then just sleeps as usual.
-  const ask = () => activateKeepAwakeAsync().catch(() => {})
+  const ask = () => activateKeepAwakeAsync(holder).catch(() => {})
   let asked = ask()
   // A browser takes the lock away whenever the tab is hidden.
   const returns = AppState.addEventListener('change', (state) => {
@@ -12,6 +12,6 @@ export function keepScreenOn(): () => void {
   })
   return () => {
     returns.remove()
-    asked.then(() => deactivateKeepAwake()).catch(() => {})
+    asked.then(() => deactivateKeepAwake(holder)).catch(() => {})
   }
 }

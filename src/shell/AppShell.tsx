@@ -13,7 +13,7 @@ import { useTrayCount } from '@/ui/Tray'
 import { OpenTrays } from '@/ui/trays'
 import { Footing } from './Footing'
 import { launch, useLaunch } from './launch'
-import { LaunchTrouble } from './LaunchTrouble'
+import { LaunchTrouble, OtherTab } from './LaunchTrouble'
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -61,6 +61,7 @@ export function AppShell() {
     <TouchRoot style={styles.root}>
       <StatusBar style={isLight ? 'dark' : 'light'} />
       {state.step === 'ready' && <Screens />}
+      {state.step === 'waiting' && <OtherTab />}
       {state.step === 'failed' && <LaunchTrouble error={state.error} retry={launch} />}
       <OpenTrays />
       <Notices />

@@ -1,9 +1,11 @@
 // Opens the user's data, then starts what runs for the life of the app.
 import { create } from 'zustand'
-import { openCatalog, saveFailed } from '@/db/catalog'
+import { openCatalog, readRows, saveFailed } from '@/db/catalog'
 import { startEffects } from '@/effects/start'
 import { causeText } from '@/lib/wording'
 import { startLibrary } from '@/library/start'
+import { prepareAudioFolder } from '@/platform/audioFolder'
+import { claimData } from '@/platform/singleTab'
 import { startPlayback } from '@/playback/start'
 import { startSystemSession } from '@/playback/systemSession'
 import { startSessions } from '@/sessions/start'
@@ -11,14 +13,19 @@ import { applyPreferences } from '@/settings/apply'
 import { notifyProblem } from '@/ui/notices'
 import { loadTypefaces } from '@/ui/typefaces'
 
-export type Launch = { step: 'opening' | 'ready' } | { step: 'failed'; error: unknown }
+/** `waiting`: another tab has the data, and this one takes over when that closes. */
+export type Launch = { step: 'opening' | 'waiting' | 'ready' } | { step: 'failed'; error: unknown }
 
 export const useLaunch = create<Launch>(() => ({ step: 'opening' }))
 
+// Asked for while the shell first renders, so that the answer is in before `launch` needs it.
+const claim = claimData(() => useLaunch.setState({ step: 'waiting' }, true))
+
 export async function launch() {
   useLaunch.setState({ step: 'opening' }, true)
+  // Nothing below this may run on data that did not open: clean-up would take it for empty.
   try {
-    await Promise.all([openCatalog(), loadTypefaces()])
+    await Promise.all([claim.then(openCatalog), loadTypefaces()])
   } catch (error) {
     return useLaunch.setState({ step: 'failed', error }, true)
   }
@@ -30,4 +37,6 @@ export async function launch() {
   startLibrary()
   startSessions()
   useLaunch.setState({ step: 'ready' }, true)
+  // A browser that refused to make the storage persistent may agree once the app is used more.
+  if (readRows().boards.size > 0) prepareAudioFolder().catch(() => undefined)
 }
