@@ -3,14 +3,14 @@ import { causeText } from '@/lib/wording'
 import { withSources } from '@/library/importing/flow'
 import { pickFiles } from '@/platform/pickers'
 import { notifyProblem } from '@/ui/notices'
-import type * as Flows from './flows'
+import type * as Flows from '@/later'
 
 let queue: Promise<unknown> = Promise.resolve()
 
 /** One at a time, because a phone's ZIP library has one Cancel for all its work. */
 const start = (run: (flows: typeof Flows) => Promise<unknown>) =>
   (queue = queue
-    .then(async () => run(await import('./flows')))
+    .then(async () => run(await import('@/later')))
     .catch((error: unknown) => notifyProblem(`That did not work: ${causeText(error)}`)))
 
 export const backUpEverything = () => void start(({ backUp }) => backUp())

@@ -15,10 +15,11 @@ function wasReloadedAsHolder() {
 
 export function claimData(onTaken: () => void): Promise<void> {
   const tabs = new BroadcastChannel(NAME)
-  const patience = setTimeout(onTaken, ANSWER_WITHIN_MS)
+  const steal = wasReloadedAsHolder()
+  const patience = steal ? undefined : setTimeout(onTaken, ANSWER_WITHIN_MS)
   // A held lock alone proves nothing: the page before this one may still be letting go.
   tabs.onmessage = ({ data }) => data === 'held' && onTaken()
-  tabs.postMessage('asking')
+  if (!steal) tabs.postMessage('asking')
 
   return new Promise((granted) => {
     const hold = () => {
@@ -33,7 +34,7 @@ export function claimData(onTaken: () => void): Promise<void> {
       return new Promise<never>(() => {})
     }
     // A reloaded page takes the lock back from a waiting tab, which reloads to free the files.
-    navigator.locks.request(NAME, { steal: wasReloadedAsHolder() }, hold).catch(() => {
+    navigator.locks.request(NAME, { steal }, hold).catch(() => {
       addEventListener('pagehide', () => sessionStorage.removeItem(NAME))
       location.reload()
     })

@@ -28,7 +28,7 @@ export async function startServer() {
   if (useHosting.getState().status !== 'off') return
   useHosting.setState({ status: 'starting' }, true)
   try {
-    const [{ hostOwnBoard }] = await Promise.all([import('./machinery'), stopping])
+    const [{ hostOwnBoard }] = await Promise.all([import('@/later'), stopping])
     const host = await hostOwnBoard({
       changed: (view) => useHosting.setState({ status: 'on', ...view }, true),
       failed(error) {

@@ -13,7 +13,7 @@ const MOVE_PATIENCE_MS = 1500
 let client: Client | undefined
 
 export async function joinHost(target: Target, code: string) {
-  const { createSocketClient } = await import('./machinery')
+  const { createSocketClient } = await import('@/later')
   client ??= createSocketClient((view) => useJoining.setState(view, true))
   client.join(target, code, useSurroundings.getState().deviceName)
 }

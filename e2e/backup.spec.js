@@ -1,0 +1,88 @@
+import { readFileSync } from 'node:fs'
+import { unzipSync, zipSync } from 'fflate'
+import { campaign, keptRows } from '../test/campaign'
+import { button, pick } from './support/app'
+import { readStorage, seed } from './support/seed'
+import { expect, test } from './support/test'
+
+async function download(page, control) {
+  const coming = page.waitForEvent('download')
+  await button(page, control).click()
+  return readFileSync(await (await coming).path())
+}
+
+const offer = (page, bytes) =>
+  pick(page, 'Restore from a backup', {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(bytes),
+  })
+
+test('back up, wipe and restore brings back every row and byte, once', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  const world = campaign()
+  await seed(page, world, '/settings')
+  const backup = await download(page, 'Back up everything')
+  const entries = unzipSync(backup)
+  for (const [name, bytes] of world.audio) expect(bytes.equals(entries[name])).toBe(true)
+
+  const fresh = await browser.newPage({ baseURL })
+  await fresh.goto('/settings')
+  const [name] = world.audio.keys()
+  for (const [bytes, message] of [
+    [backup.subarray(0, backup.length / 2), 'cut short'],
+    [zipSync({ ...entries, [name]: entries[name].toReversed() }), 'does not match its checksum'],
+    [zipSync({ ...entries, '../up.wav': entries[name] }), 'leads outside its folder'],
+  ]) {
+    await offer(fresh, bytes)
+    await expect(fresh.getByText(message)).toBeVisible()
+    await button(fresh, 'OK').click()
+  }
+  await offer(fresh, backup)
+  await button(fresh, 'Restore').click()
+  await expect(fresh.getByText('The backup was restored.')).toBeVisible()
+
+  await offer(fresh, zipSync({ 'Zipped again': entries }))
+  await expect(fresh.getByText('Nothing to add')).toBeVisible()
+  await button(fresh, 'Done').click()
+  const again = unzipSync(await download(fresh, 'Back up everything'))
+  for (const [each, bytes] of world.audio) expect(bytes.equals(again[each])).toBe(true)
+  const { database, audio } = await readStorage(fresh)
+  expect(keptRows(database)).toEqual(keptRows(world.database))
+  expect(audio).toEqual([...world.audio.keys()].sort())
+  await fresh.close()
+})
+
+for (const [fault, spoil, message] of [
+  ['from a newer version', (database) => database.pragma('user_version = 99'), 'newer version'],
+  ['that was emptied', (database) => database.exec('DELETE FROM settings'), 'empty or gone'],
+]) {
+  test(`a database ${fault} is left alone, and the files can be saved`, async ({ page }) => {
+    const world = campaign()
+    spoil(world.database)
+    await seed(page, world)
+    await expect(page.getByText(message)).toBeVisible()
+    await button(page, 'Try again').click()
+    const saved = unzipSync(await download(page, 'Save my files'))
+    expect(world.database.serialize().equals(saved['soundboard.db'])).toBe(true)
+    for (const [name, bytes] of world.audio) expect(bytes.equals(saved[name])).toBe(true)
+  })
+}
+
+test('a second tab explains itself, gives way to a reload, and takes over', async ({ page }) => {
+  await seed(page, campaign())
+  await expect(button(page, 'Open Night City')).toBeVisible()
+  const second = await page.context().newPage()
+  await second.goto('/')
+  await expect(second.getByText('Open in another tab')).toBeVisible()
+  for (let times = 0; times < 3; times++) {
+    await page.reload()
+    await expect(button(page, 'Open Night City')).toBeVisible()
+    await expect(second.getByText('Open in another tab')).toBeVisible()
+  }
+  await page.close()
+  await expect(button(second, 'Open Night City')).toBeVisible()
+})

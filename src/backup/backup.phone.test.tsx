@@ -1,0 +1,84 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
+import { readRows, saveOrThrow } from '@/db/catalog'
+import { drop, patch } from '@/db/changes'
+import { act, createWorld, findText, openApp, press, screen } from '@test/app'
+import { campaign, keptRows } from '@test/campaign'
+import { disk } from '@test/native/disk'
+import { user } from '@test/native/picker'
+import { sqliteDouble } from '@test/native/sqlite'
+import { manifestText } from './manifest'
+
+async function backUp(world) {
+  await openApp(world, '/settings')
+  await press('Back up everything')
+  await findText(/Made a backup with 4 audio files/)
+  return readFileSync(disk.list('Caches').find((path) => path.endsWith('.zip')))
+}
+
+async function offer(bytes) {
+  user.willPick([disk.write(join(disk.outside, 'backup.zip'), bytes)])
+  await press('Restore from a backup')
+}
+
+const stored = () => keptRows(sqliteDouble.connection)
+const named = (table, name) => [...readRows()[table].values()].find((row) => row.name === name)
+
+test('a backup restores whole onto an empty phone, and a bad one changes nothing', async () => {
+  const world = campaign()
+  const backup = await backUp(world)
+  screen.unmount()
+  await openApp(createWorld(), '/settings')
+  const empty = stored()
+
+  const entries = unzipSync(backup)
+  const manifest = JSON.parse(strFromU8(entries['manifest.json']))
+  const withManifest = (text) => zipSync({ ...entries, 'manifest.json': strToU8(text) })
+  const withTables = async (tables) =>
+    withManifest(await manifestText({ createdAt: 0, tables: { ...manifest.tables, ...tables } }))
+  const [name] = world.audio.keys()
+  for (const [bytes, message] of [
+    [backup.subarray(0, 4000), /cut short/],
+    [zipSync({ ...entries, [name]: entries[name].subarray(1) }), /not the size/],
+    [zipSync({ ...entries, [name]: entries[name].toReversed() }), /does not match its checksum/],
+    [zipSync({ ...entries, '../up.wav': entries[name] }), /leads outside/],
+    [withManifest(JSON.stringify({ ...manifest, version: 2 })), /newer version/],
+    [withManifest(JSON.stringify(manifest).replace('Night', 'Day')), /manifest does not match/],
+    [await withTables({ players: [{ ...manifest.tables.players[0], volume: 900 }] }), /volume/],
+    [await withTables({ boards: [] }), /refers to something/],
+  ]) {
+    await offer(bytes)
+    await findText(message)
+    await press('OK')
+    expect(stored()).toEqual(empty)
+  }
+
+  await offer(zipSync({ 'Zipped again': entries }))
+  await press('Restore')
+  await findText('The backup was restored.')
+  expect(stored()).toEqual(keptRows(world.database))
+  expect(disk.list('Documents/audio')).toHaveLength(world.audio.size)
+  for (const [each, bytes] of world.audio) {
+    expect(readFileSync(disk.path('Documents/audio', each)).equals(bytes)).toBe(true)
+  }
+})
+
+test('a restore brings back what was deleted, keeps edits, and makes no doubles', async () => {
+  const backup = await backUp(campaign())
+  const board = named('boards', 'Crypt Campaign')
+  const rain = named('players', 'Rain')
+  await act(() =>
+    saveOrThrow([patch('boards', board.id, { name: 'Renamed' }), drop('players', rain.id)]),
+  )
+  await offer(backup)
+  await findText('Gets back 1 player')
+  await press('Restore')
+  await findText('The backup was restored.')
+  expect(readRows().boards.get(board.id).name).toBe('Renamed')
+  expect(readRows().players.get(rain.id)).toEqual({ ...rain, position: expect.any(Number) })
+
+  await offer(backup)
+  await findText('Nothing to add')
+  await press('Done')
+})
