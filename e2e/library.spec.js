@@ -201,6 +201,19 @@ test('the Library searches, auditions, renames, adds and cleans up', async ({ pa
   ])
 })
 
+test('a long Library scrolls to its last file', async ({ page }) => {
+  const world = createWorld()
+  for (let at = 1; at <= 100; at++) {
+    world.file(`Hit ${at}`, noise(at, 0.001), { keep: true, waveform: '' })
+  }
+  await seed(page, world, '/library')
+  await button(page, 'Hit 3').hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000)
+    await expect(button(page, 'Hit 100')).toBeInViewport({ timeout: 300 })
+  }).toPass()
+})
+
 test('a folder relinks missing files by content, then by name', async ({ page }) => {
   const world = createWorld()
   const board = world.board()

@@ -11,7 +11,7 @@ export interface CopyOrder {
 export type CopyReport = { done: number } | { hash: string } | { failure: string }
 
 interface Writer {
-  write(bytes: ArrayBuffer): number
+  write(bytes: BufferSource): number
   close(): void
 }
 
@@ -19,7 +19,7 @@ type WritableHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise
 
 /** The browser's own hash is several times faster, but takes a file only in one piece. */
 const LARGEST_IN_ONE_PIECE = 16 * 2 ** 20
-const PIECE = 2 * 2 ** 20
+const REPORT_EVERY_BYTES = 2 * 2 ** 20
 
 let directory: Promise<FileSystemDirectoryHandle> | undefined
 let stopped = false
@@ -33,7 +33,7 @@ async function openWriter(name: string) {
   return (handle as WritableHandle).createSyncAccessHandle()
 }
 
-function write(writer: Writer | undefined, bytes: ArrayBuffer) {
+function write(writer: Writer | undefined, bytes: BufferSource) {
   // A private window reports a full disk by the count alone.
   if (writer && writer.write(bytes) !== bytes.byteLength) throw new Error('The disk is full.')
 }
@@ -42,20 +42,21 @@ async function inOnePiece(file: File, writer?: Writer) {
   const bytes = await file.arrayBuffer()
   write(writer, bytes)
   const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes))
-  // Frees the memory now, and not when the collector next comes by.
-  bytes.transfer(0)
   return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('')
 }
 
 async function inPieces(file: File, writer?: Writer) {
   const hasher = await createSHA256()
-  for (let done = 0; done < file.size; done += PIECE) {
+  // A stream, because the browser holds on to each slice that is read whole.
+  const reader = file.stream().getReader()
+  for (let done = 0, reported = 0; ;) {
+    const { value: bytes } = await reader.read()
+    if (!bytes) break
     if (stopped) throw new Error('The copy was stopped.')
-    report({ done })
-    const bytes = await file.slice(done, done + PIECE).arrayBuffer()
     write(writer, bytes)
-    hasher.update(new Uint8Array(bytes))
-    bytes.transfer(0)
+    hasher.update(bytes)
+    done += bytes.length
+    if (done - reported >= REPORT_EVERY_BYTES) report({ done: (reported = done) })
   }
   return hasher.digest()
 }

@@ -1,6 +1,6 @@
 // The search box, filters and list that the Library tab and its picker share.
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useRef, type ReactNode } from 'react'
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { readRows } from '@/db/catalog'
 import type { AudioFile } from '@/db/tables'
@@ -23,6 +23,9 @@ import type { Listing } from './useListing'
 
 /** A new search is a new list, not rows added above the ones in view. */
 const NO_ANCHOR = { disabled: true }
+
+/** The list lays out every row that it is given, so it gets them as they are scrolled to. */
+const FIRST_ROWS = 60
 
 function chooseFolder({ change }: Listing) {
   const folders = [{ path: null, count: readRows().audioFiles.size }, ...foldersOf(readRows())]
@@ -75,6 +78,9 @@ interface Props {
 export function FileBrowser({ listing, ticking, children, ...on }: Props) {
   const { view, files, change, ticked } = listing
   const list = useRef<FlashListRef<AudioFile>>(null)
+  const [reach, setReach] = useState({ view, rows: FIRST_ROWS })
+  const rows = reach.view === view ? reach.rows : FIRST_ROWS
+  const data = useMemo(() => files.slice(0, rows), [files, rows])
   const press = useLatest((file: AudioFile) =>
     ticking ? listing.toggle(file.id) : on.onOpen(file),
   )
@@ -120,7 +126,9 @@ export function FileBrowser({ listing, ticking, children, ...on }: Props) {
       {files.length > 0 ? (
         <FlashList
           ref={list}
-          data={files}
+          data={data}
+          onEndReachedThreshold={2}
+          onEndReached={() => rows < files.length && setReach({ view, rows: rows * 4 })}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={NO_ANCHOR}
           renderItem={({ item }) => (
