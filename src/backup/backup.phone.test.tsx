@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import Sqlite from 'better-sqlite3'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { readRows, saveOrThrow } from '@/db/catalog'
 import { drop, patch } from '@/db/changes'
@@ -82,3 +83,26 @@ test('a restore brings back what was deleted, keeps edits, and makes no doubles'
   await findText('Nothing to add')
   await press('Done')
 })
+
+const versions = readdirSync('test/fixtures').flatMap(
+  (name) => /^backup-(\d+)/.exec(name)?.[1] ?? [],
+)
+
+test.each(versions)(
+  'format %s opens whole, as a database and as a browser’s backup',
+  async (version) => {
+    const database = new Sqlite(readFileSync(`test/fixtures/database-${version}.db`))
+    const backup = readFileSync(`test/fixtures/backup-${version}.zip`)
+    const { 'manifest.json': _, ...audio } = unzipSync(backup)
+    await openApp({ database, audio: new Map(Object.entries(audio)) })
+    await findText('Night City')
+    expect(stored()).toMatchObject(keptRows(database))
+
+    screen.unmount()
+    await openApp(createWorld(), '/settings')
+    await offer(backup)
+    await press('Restore')
+    await findText('The backup was restored.')
+    expect(stored()).toMatchObject(keptRows(database))
+  },
+)
