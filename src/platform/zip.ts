@@ -108,11 +108,11 @@ export async function openZip(source: SourceFile, watcher: Watcher): Promise<Ope
   const home = scratchFolder()
   let { uri } = source.lend()
 
-  async function extract<Result>(paths: string[], use: (folder: Directory) => Promise<Result>) {
+  async function extract<Result>(paths: string[], read: (folder: Directory) => Promise<Result>) {
     const folder = new Directory(home, 'entries')
     try {
       await stoppable(watcher.signal, () => unzip(plainPath(uri), plainPath(folder.uri), paths))
-      return await use(folder)
+      return await read(folder)
     } finally {
       remove(folder)
     }

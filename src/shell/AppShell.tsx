@@ -54,7 +54,8 @@ export function AppShell() {
 
   useEffect(() => {
     // The shell mounts again after the error screen, with everything still running.
-    if (useLaunch.getState().step === 'opening') void launch().then(SplashScreen.hide)
+    const { step } = useLaunch.getState()
+    if (step === 'opening' || step === 'waiting') void launch().then(SplashScreen.hide)
   }, [])
 
   return (

@@ -22,7 +22,7 @@ export const useLaunch = create<Launch>(() => ({ step: 'opening' }))
 const claim = claimData(() => useLaunch.setState({ step: 'waiting' }, true))
 
 export async function launch() {
-  useLaunch.setState({ step: 'opening' }, true)
+  if (useLaunch.getState().step === 'failed') useLaunch.setState({ step: 'opening' }, true)
   // Nothing below this may run on data that did not open: clean-up would take it for empty.
   try {
     await Promise.all([claim.then(openCatalog), loadTypefaces()])
