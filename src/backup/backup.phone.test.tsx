@@ -106,3 +106,31 @@ test.each(versions)(
     expect(stored()).toMatchObject(keptRows(database))
   },
 )
+
+test('Cancel leaves no archive behind', async () => {
+  await openApp(campaign(), '/settings')
+  let resume
+  const held = new Promise((reached) => {
+    disk.midCopy = () => new Promise((go) => reached((resume = go)))
+  })
+  await press('Back up everything')
+  await act(() => held)
+  await press('Cancel')
+  resume()
+  await findText('Cancelled. No file was made.')
+  expect(disk.list('Caches')).toEqual([])
+})
+
+test.each([
+  ['has lost its audio rows', (bytes, page) => bytes.fill(0, page + 3, page + 5), /is damaged/],
+  ['is not a database', (bytes) => bytes.fill(7), /is damaged/],
+  ['is gone', () => Buffer.alloc(0), /empty or gone/],
+])('a database that %s is left as it is, with all the audio', async (_, spoil, message) => {
+  const { database, audio } = campaign()
+  const root = database.prepare("SELECT rootpage FROM sqlite_master WHERE name = 'audio_files'")
+  const bytes = spoil(database.serialize(), (root.pluck().get() - 1) * 4096)
+  await openApp({ database: { serialize: () => bytes }, audio })
+  await findText(message)
+  expect(readFileSync(sqliteDouble.path).equals(bytes)).toBe(true)
+  expect(disk.list('Documents/audio')).toHaveLength(audio.size)
+})
