@@ -56,6 +56,8 @@ async function inPieces(file: File, writer?: Writer) {
     write(writer, bytes)
     hasher.update(bytes)
     done += bytes.length
+    // Frees the piece now. The collector would let a hundred megabytes pile up first.
+    bytes.buffer.transfer(0)
     if (done - reported >= REPORT_EVERY_BYTES) report({ done: (reported = done) })
   }
   return hasher.digest()

@@ -6,7 +6,7 @@ import {
   type PlaybackControlName,
   type PlaybackNotificationEventName,
 } from 'react-native-audio-api'
-import type { MediaControl, NowPlaying, SystemEvent, WakeAfter } from './systemTypes'
+import type { MediaControl, LockScreenCard, SystemEvent, WakeAfter } from './systemTypes'
 
 const EVENTS: [PlaybackNotificationEventName, SystemEvent][] = [
   ['playbackNotificationPlay', 'play'],
@@ -35,7 +35,7 @@ const OUTPUT_CHECK_MS = 1000
 
 let report: (event: SystemEvent) => void = () => {}
 const offered = new Map<PlaybackControlName, boolean>()
-let latest: NowPlaying | null = null
+let latest: LockScreenCard | null = null
 let drawing = Promise.resolve()
 let stopWatchingOutputs = () => {}
 
@@ -58,7 +58,7 @@ export function listenToSystem(listener: (event: SystemEvent) => void) {
   })
 }
 
-async function draw(card: NowPlaying | null) {
+async function draw(card: LockScreenCard | null) {
   if (!card) {
     offered.clear()
     return lockScreen.hide()
@@ -74,7 +74,7 @@ async function draw(card: NowPlaying | null) {
 }
 
 /** On Android, showing a card also starts the foreground service, and null stops it. */
-export function showNowPlaying(card: NowPlaying | null): Promise<void> {
+export function showNowPlaying(card: LockScreenCard | null): Promise<void> {
   latest = card
   // One call at a time: on iOS the library runs them side by side, on state it does not lock.
   const drawn = drawing.then(() => (latest === card ? draw(card) : undefined))

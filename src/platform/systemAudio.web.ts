@@ -1,5 +1,5 @@
 // The browser's media controls and the keyboard's media keys.
-import type { MediaControl, NowPlaying, SystemEvent, WakeAfter } from './systemTypes'
+import type { MediaControl, LockScreenCard, SystemEvent, WakeAfter } from './systemTypes'
 
 const ACTIONS: [MediaSessionAction, MediaControl][] = [
   ['play', 'play'],
@@ -15,7 +15,7 @@ export function listenToSystem(listener: (event: SystemEvent) => void) {
   report = listener
 }
 
-export async function showNowPlaying(card: NowPlaying | null) {
+export async function showNowPlaying(card: LockScreenCard | null) {
   const { mediaSession } = navigator
   mediaSession.metadata = card && new MediaMetadata({ title: card.title, artist: card.detail })
   mediaSession.playbackState = !card ? 'none' : card.playing ? 'playing' : 'paused'

@@ -17,7 +17,7 @@ export type SystemEvent =
   | 'shown'
 
 /** What the lock screen shows. */
-export interface NowPlaying {
+export interface LockScreenCard {
   title: string
   detail: string
   playing: boolean

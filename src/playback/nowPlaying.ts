@@ -1,7 +1,7 @@
 // What the lock screen says, and which of its buttons make sense.
 import type { Catalog } from '@/db/tables'
 import { countText } from '@/lib/wording'
-import type { MediaControl, NowPlaying } from '@/platform/systemTypes'
+import type { MediaControl, LockScreenCard } from '@/platform/systemTypes'
 import type { Live } from './live'
 import { playingTileIds, trackName } from './sounds'
 
@@ -12,7 +12,11 @@ const DOING: Record<HoldReason, string> = {
   serving: 'Hosting remote control',
 }
 
-export function describeNowPlaying(catalog: Catalog, live: Live, holds: HoldReason[]): NowPlaying {
+export function describeNowPlaying(
+  catalog: Catalog,
+  live: Live,
+  holds: HoldReason[],
+): LockScreenCard {
   const { playlist, held, boardId } = live
   const tileIds = playingTileIds(live)
   const track = playlist && trackName(catalog, playlist.trackId)

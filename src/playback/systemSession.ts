@@ -9,7 +9,7 @@ import {
   showNowPlaying,
   takeSpeaker,
 } from '@/platform/systemAudio'
-import type { NowPlaying, SystemEvent, WakeAfter } from '@/platform/systemTypes'
+import type { LockScreenCard, SystemEvent, WakeAfter } from '@/platform/systemTypes'
 import { isSounding, playRefused, useLive } from './live'
 import { describeNowPlaying, type HoldReason } from './nowPlaying'
 import { send } from './send'
@@ -45,7 +45,7 @@ function wake() {
     .catch(() => onInterrupted())
 }
 
-function show(card: NowPlaying | null) {
+function show(card: LockScreenCard | null) {
   if (JSON.stringify(card) === shownCard) return
   shownCard = JSON.stringify(card)
   showNowPlaying(card).catch((error) =>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { startTransition, useState, type ReactNode } from 'react'
 import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 import { hintProps } from '@/platform/hint'
 import { keyProps, type KeyHandler } from '@/platform/keys'
@@ -40,7 +40,8 @@ export function Press(props: PressProps) {
         onPressIn?.(event)
         setHeld(true)
       }}
-      onPressOut={() => setHeld(false)}
+      // The release comes just before the press, which must not wait for this render.
+      onPressOut={() => startTransition(() => setHeld(false))}
       style={[
         style,
         SPRING,
