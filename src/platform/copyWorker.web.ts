@@ -47,17 +47,17 @@ async function inOnePiece(file: File, writer?: Writer) {
 
 async function inPieces(file: File, writer?: Writer) {
   const hasher = await createSHA256()
-  // A stream, because the browser holds on to each slice that is read whole.
-  const reader = file.stream().getReader()
+  // Streamed into one buffer, because pieces that are left to the collector pile up in memory.
+  const reader = file.stream().getReader({ mode: 'byob' })
+  let buffer = new ArrayBuffer(REPORT_EVERY_BYTES)
   for (let done = 0, reported = 0; ;) {
-    const { value: bytes } = await reader.read()
-    if (!bytes) break
+    const { value: bytes } = await reader.read(new Uint8Array(buffer))
+    if (!bytes?.length) break
+    buffer = bytes.buffer
     if (stopped) throw new Error('The copy was stopped.')
     write(writer, bytes)
     hasher.update(bytes)
     done += bytes.length
-    // Frees the piece now. The collector would let a hundred megabytes pile up first.
-    bytes.buffer.transfer(0)
     if (done - reported >= REPORT_EVERY_BYTES) report({ done: (reported = done) })
   }
   return hasher.digest()

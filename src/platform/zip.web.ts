@@ -11,7 +11,8 @@ import {
 import { createSHA256 } from 'hash-wasm'
 import { everyFewAtOnce } from '@/lib/pace'
 import { audioDirectory, storedFile } from './audioFolder.web'
-import type { SourceFile } from './fileTypes'
+import { bytesOf } from './blobBytes.web'
+import type { ByteSource, SourceFile } from './fileTypes'
 import { wrongSize } from './zipTypes'
 import type { OpenZip, Packing, Unpacking, Watcher, ZipEntry } from './zipTypes'
 
@@ -71,7 +72,10 @@ export async function saveZip(packing: Packing, { onBytes, signal }: Watcher): P
   for (const name of packing.audio) {
     const file = await storedFile(name)
     expect(file)
-    await zip.add(name, new BlobReader(file), { onprogress: (bytes) => void onBytes(done + bytes) })
+    // In slices: a blob's own stream reads ahead of the checksum without limit.
+    await zip.add(name, new SourceReader(bytesOf(file)), {
+      onprogress: (bytes) => void onBytes(done + bytes),
+    })
     done += file.size
   }
   await zip.close()
@@ -82,8 +86,8 @@ export async function saveZip(packing: Packing, { onBytes, signal }: Watcher): P
   setTimeout(() => URL.revokeObjectURL(href), LINK_LIFE_MS)
 }
 
-class SourceReader extends Reader<SourceFile> {
-  constructor(private readonly source: SourceFile) {
+class SourceReader extends Reader<ByteSource> {
+  constructor(private readonly source: ByteSource) {
     super(source)
     this.size = source.size
   }
