@@ -3,6 +3,7 @@ import { tone, wavFile } from '../test/sound/make'
 import {
   addPlayer,
   button,
+  faceOf,
   createBoard,
   pick,
   radio,
@@ -184,7 +185,7 @@ test('acceptance check 5: a custom type colours its tile, and its name is unique
   await expect(page.getByText('1 player will move to “Untyped”')).toBeVisible()
   await button(page, 'Delete').click()
   await button(page, 'Back').click()
-  await expect(button(page, 'Play Tile 1')).toContainText('Untyped')
+  await expect(faceOf(button(page, 'Play Tile 1'))).toContainText('Untyped')
 })
 
 test('the editor names a player after its file, keeps a typed name, and asks before discarding', async ({
@@ -225,7 +226,7 @@ test('selected tiles are retyped, copied to another board and deleted', async ({
     await button(page, answer).click()
   }
   await choose(['Tile 1', 'Tile 2'], 'Change type', 'Music')
-  await expect(button(page, 'Play Tile 2')).toContainText('Music')
+  await expect(faceOf(button(page, 'Play Tile 2'))).toContainText('Music')
   await choose(['Tile 2', 'Tile 3'], 'Copy to board', 'Sea Voyage')
   await choose(['Tile 1', 'Tile 3'], 'Delete selected', 'Delete')
   await expect.poll(() => numbers(page)).toEqual([2])
@@ -249,7 +250,7 @@ test('a board is renamed, duplicated and deleted, and its audio goes with the la
   await textField(page, 'Name').fill('<b>Crypt</b>')
   await textField(page, 'Name').press('Enter')
   await choose('<b>Crypt</b>', 'Duplicate')
-  await expect(button(page, 'Open <b>Crypt</b> copy')).toContainText('1 player')
+  await expect(faceOf(button(page, 'Open <b>Crypt</b> copy'))).toContainText('1 player')
 
   for (const board of ['<b>Crypt</b>', '<b>Crypt</b> copy']) {
     await choose(board, 'Delete')
@@ -294,5 +295,5 @@ test('giving a player another file asks before the old one is deleted', async ({
   await button(page, 'Save').click()
   await expect(page.getByRole('dialog')).toContainText('1 audio file')
   await button(page, 'Replace').click()
-  await expect(button(page, 'Play Tile 1')).toContainText('0.2 s')
+  await expect(faceOf(button(page, 'Play Tile 1'))).toContainText('0.2 s')
 })

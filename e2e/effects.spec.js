@@ -1,6 +1,6 @@
 import { noise, RATE, tone } from '../test/sound/make'
 import { biggestStep, longestGapMs, peak, rms, toneLevel } from '../test/sound/measure'
-import { button, radio, slider } from './support/app'
+import { button, faceOf, radio, slider } from './support/app'
 import { listen } from './support/ear'
 import { createWorld, seed } from './support/seed'
 import { expect, test } from './support/test'
@@ -56,7 +56,7 @@ test('acceptance check 4: Tavern is heard within 0.5 s on a loop that never stop
   await expect(radio(page, 'Tavern')).toBeChecked()
   await page.keyboard.press('Escape')
   await expect(button(page, 'Stop Drips')).toBeVisible()
-  await expect(button(page, 'Effects')).toContainText('Tavern')
+  await expect(faceOf(button(page, 'Effects'))).toContainText('Tavern')
 })
 
 test('a streamed playlist takes the board’s room, and Stop all leaves no tail', async ({
@@ -89,7 +89,7 @@ test('a player’s room is stored and shown, loads with its board, and holds the
   await radio(page, 'Crypt').click()
   await page.keyboard.press('Escape')
   await expect(page.getByText('Crypt', { exact: true })).toBeVisible()
-  await expect(button(page, 'Effects')).toContainText('Effects')
+  await expect(faceOf(button(page, 'Effects'))).toContainText('Effects')
   await button(page, 'Board menu').click()
   await button(page, 'Rename').click()
   await page.getByRole('textbox').fill('Tomb')

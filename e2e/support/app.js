@@ -44,8 +44,11 @@ export async function addFiles(page, files) {
   await button(page, 'Done').click({ timeout: 60_000 })
 }
 
+/** What a control with details shows: they lie beside its button, not in it. */
+export const faceOf = (control) => control.locator('..')
+
 /** The element that carries a tile's border. */
-export const tileBorder = (page, name) => button(page, `Play ${name}`).locator('..')
+export const tileBorder = (page, name) => faceOf(button(page, `Play ${name}`)).locator('..')
 
 /** The names of the mounted tiles, in the order they lie on screen. */
 export const tileOrder = (page) =>

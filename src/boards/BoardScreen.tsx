@@ -87,7 +87,7 @@ function Board({ id, name }: NamedBoard) {
   }
 
   const actions = selected ? (
-    <Button kind="quiet" label="Stop selecting" text="Cancel" onPress={() => select(null)} />
+    <Button kind="quiet" label="Cancel selecting" text="Cancel" onPress={() => select(null)} />
   ) : (
     <>
       {hasTiles && (

@@ -47,12 +47,13 @@ const BoardCard = memo(function BoardCard({ board }: { board: Soundboard }) {
   const counts = [countText(players, 'player'), playlists > 0 && countText(playlists, 'playlist')]
     .filter(Boolean)
     .join(' · ')
+  const status = sounding ? 'Playing now' : lastUsedText(board.lastUsedAt)
 
   return (
     <View style={styles.card}>
       <Press
         label={`Open ${name}`}
-        accessibilityHint={counts}
+        accessibilityHint={`${counts}, ${status}`}
         flat
         style={styles.open}
         onPress={() => router.push(`/board/${id}`)}
@@ -68,7 +69,7 @@ const BoardCard = memo(function BoardCard({ board }: { board: Soundboard }) {
           <View style={styles.status}>
             {sounding && <Glyph name="graphic-eq" size={14} tone="accentInk" />}
             <Txt kind="caption" tone={sounding ? 'accentInk' : 'muted'}>
-              {sounding ? 'Playing now' : lastUsedText(board.lastUsedAt)}
+              {status}
             </Txt>
           </View>
         </View>

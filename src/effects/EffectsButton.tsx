@@ -7,7 +7,7 @@ export function EffectsButton(props: { effectId: string | null; onPress: () => v
   return (
     <BarButton
       label="Effects"
-      accessibilityHint={room ? `The room is ${room}` : undefined}
+      accessibilityHint={room ? `The room is ${room}` : ''}
       glyph="surround-sound"
       text={room ?? 'Effects'}
       lit={room !== null}

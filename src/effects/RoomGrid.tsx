@@ -30,6 +30,7 @@ export function RoomGrid({ chosen, onChoose }: Props) {
           <Press
             role="radio"
             label={name}
+            accessibilityHint={detail}
             aria-checked={id === chosen}
             style={[styles.cell, id === chosen && styles.chosen]}
             onPress={() => {

@@ -46,7 +46,7 @@ function Summary() {
   return (
     <Press
       label="Mixer"
-      accessibilityHint={title && `${title}, ${detail}`}
+      accessibilityHint={title ? `${title}, ${detail}` : 'Nothing playing'}
       flat
       style={styles.summary}
       onPress={openMixer}

@@ -37,7 +37,7 @@ export function ServerControl() {
   return (
     <BarButton
       {...SERVER_SWITCH[status]}
-      text={on ? 'Serving' : 'Server'}
+      text="Server"
       lit={on}
       onPress={on ? () => void stopServer() : start}
       onLongPress={on ? showDetails : undefined}

@@ -20,7 +20,7 @@ function ScenePill({ scene }: { scene: Scene }) {
       glyph={onStage ? 'bookmark' : 'bookmark-border'}
       chosen={onStage || undefined}
       aria-checked={undefined}
-      accessibilityHint={onStage ? 'Playing now' : undefined}
+      accessibilityHint={onStage ? 'Playing now' : ''}
       onLongPress={() => showSceneMenu(scene)}
       onPress={() => {
         recallScene(scene)

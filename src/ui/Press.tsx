@@ -1,6 +1,6 @@
 import { startTransition, useState, type ReactNode } from 'react'
 import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
-import { hintProps } from '@/platform/hint'
+import { HintedPressable } from '@/platform/hint'
 import { keyProps, type KeyHandler } from '@/platform/keys'
 import { MovingPressable } from '@/platform/moving'
 import { glide, PACE, useCalm } from './motion'
@@ -8,6 +8,11 @@ import { glide, PACE, useCalm } from './motion'
 export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** The accessible name. */
   label: string
+  /**
+   * Whatever it shows beyond its name. Where that comes and goes, pass '' for none: going from no
+   * hint to one mounts it afresh, which loses focus.
+   */
+  accessibilityHint?: string
   onPress: () => void
   onKey?: KeyHandler
   /** Dims without shrinking, for rows as wide as the screen. */
@@ -23,6 +28,7 @@ export function Press(props: PressProps) {
   const { label, role = 'button', flat, style, onPress, onPressIn, onKey, ...rest } = props
   const [held, setHeld] = useState(false)
   const calm = useCalm()
+  const Frame = rest.accessibilityHint === undefined ? MovingPressable : HintedPressable
 
   const handleKey: KeyHandler = (key, modifiers) => {
     // Only buttons answer Space by themselves.
@@ -32,7 +38,7 @@ export function Press(props: PressProps) {
   }
 
   return (
-    <MovingPressable
+    <Frame
       role={role}
       aria-label={label}
       onPress={() => onPress()}
@@ -50,7 +56,6 @@ export function Press(props: PressProps) {
         rest.disabled && styles.disabled,
       ]}
       {...keyProps(handleKey)}
-      {...hintProps(rest.accessibilityHint)}
       {...rest}
     />
   )

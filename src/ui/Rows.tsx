@@ -79,7 +79,7 @@ export function ListRow(props: RowProps) {
     <Press
       flat
       label={label}
-      accessibilityHint={detail}
+      accessibilityHint={detail ?? ''}
       onPress={onPress}
       style={[styles.row, style]}
       {...rest}

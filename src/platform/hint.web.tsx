@@ -1,0 +1,26 @@
+// A pressable that shows more than its name. In a browser, all the text inside a button counts as
+// its label, which its name must contain. So the button is an empty layer under what is shown,
+// touches pass through to it, and a screen reader hears the details once, as its description.
+import type { ReactNode } from 'react'
+import { Pressable, StyleSheet, View, type PressableProps, type ViewProps } from 'react-native'
+
+type Props = Omit<PressableProps, 'children'> & Pick<ViewProps, 'style'> & { children?: ReactNode }
+
+const SHOWN = { display: 'contents', pointerEvents: 'none' } as const
+
+export function HintedPressable({ accessibilityHint = '', style, children, ...rest }: Props) {
+  // react-native-web drops both `accessibilityHint` and `aria-description`.
+  const describe = (button: View | null) => {
+    if (button instanceof Element) button.ariaDescription = accessibilityHint || null
+  }
+  return (
+    <View style={style}>
+      <Pressable ref={describe} style={styles.layer} {...rest} />
+      <div aria-hidden style={SHOWN}>
+        {children}
+      </div>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, borderRadius: 'inherit' } })
