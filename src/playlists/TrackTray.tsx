@@ -10,7 +10,7 @@ import { openTray } from '@/ui/trays'
 import { Txt } from '@/ui/Txt'
 import { fileOfTrack } from './bookmarks'
 import { moveTrack } from './edits'
-import { removeTrack } from './prompts'
+import { removeTrack } from './removal'
 
 const MOST_TRIM_DB = 12
 

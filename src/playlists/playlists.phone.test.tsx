@@ -11,6 +11,7 @@ import {
   type,
 } from '@test/app'
 import { tone } from '@test/sound/make'
+import { notify, notifyProblem } from '@/ui/notices'
 
 const trackNames = () =>
   screen
@@ -56,10 +57,19 @@ test('tracks are sorted, moved by a screen reader and removed with Undo, and it 
   )
   await expectTracks('Jig 2', 'Air', 'Jig 10')
 
+  // Neither a second removal nor any other message takes the first one's Undo away.
   await press('Edit track Air')
   await press('Remove')
   await expectTracks('Jig 2', 'Jig 10')
-  await press('Undo')
+  await act(async () => void notifyProblem('Something else went wrong'))
+  await press('Edit track Jig 2')
+  await press('Remove')
+  await findText('Removed 2 tracks and the app’s copy of 2 files')
+  await act(async () => void notify('Something else went well'))
+  const undos = screen.getAllByRole('button', { name: 'Undo' })
+  await act(async () =>
+    fireEvent.press(undos.find(({ props }) => props.accessibilityHint.startsWith('Removed'))),
+  )
   await expectTracks('Jig 2', 'Air', 'Jig 10')
 
   screen.unmount()

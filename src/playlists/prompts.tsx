@@ -1,4 +1,4 @@
-// The questions, menus and Undo toasts around edits of a playlist.
+// The questions, menus and toasts around edits of a playlist.
 import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
 import { Swatch } from '@/boards/Swatch'
@@ -6,7 +6,7 @@ import { readRows, save } from '@/db/catalog'
 import { drop, patch, put } from '@/db/changes'
 import { NAME_LIMITS } from '@/db/defaults'
 import { playlistsOf, tracksOf, typeOf, typesOf } from '@/db/select'
-import type { Playlist, PlaylistTrack } from '@/db/tables'
+import type { Playlist } from '@/db/tables'
 import { addToPlaylist } from '@/library/adding'
 import { filesFreedBy, freedText, releaseFiles } from '@/library/release'
 import { UNTYPED } from '@/lib/colors'
@@ -16,11 +16,9 @@ import { notify } from '@/ui/notices'
 import { leaveFor } from '@/ui/Page'
 import {
   copyPlaylist,
-  dropTrack,
   movePlaylist,
   orderLike,
   renamePlaylist,
-  restoreTrack,
   sortTracks,
   TRACK_ORDERS,
   type TrackOrder,
@@ -70,34 +68,30 @@ async function askDelete({ id, name, boardId }: Playlist) {
   if (await save([drop('playlists', id)])) await releaseFiles(freed.map((file) => file.id))
 }
 
-/** Its file is let go only once Undo has lapsed. */
-export async function removeTrack(track: PlaylistTrack, name: string) {
-  const index = tracksOf(readRows(), track.playlistId).findIndex(({ id }) => id === track.id)
-  const freed = filesFreedBy(readRows(), { trackIds: [track.id] })
-  if (!(await dropTrack(track.id))) return
-  notify(
-    freed.length > 0 ? `Removed “${name}” and the app’s copy of its file` : `Removed “${name}”`,
-    { label: 'Undo', run: () => restoreTrack(track, index) },
-    () => void releaseFiles([track.audioFileId]),
-  )
-}
-
 export function showSortMenu({ id, name }: Playlist) {
-  const sortBy = (order: TrackOrder) => async () => {
+  const sortBy = (order: TrackOrder, done: string) => async () => {
     const before = orderLike(tracksOf(readRows(), id))
     if (!(await sortTracks(id, order))) return
-    notify('Tracks sorted', { label: 'Undo', run: () => sortTracks(id, before) })
+    notify(done, { label: 'Undo', run: () => sortTracks(id, before) })
   }
   showMenu({ overline: name, title: 'Sort tracks' }, [
-    { label: 'By name', glyph: 'sort-by-alpha', run: sortBy(TRACK_ORDERS.name) },
+    { label: 'By name', glyph: 'sort-by-alpha', run: sortBy(TRACK_ORDERS.name, 'Sorted by name') },
     {
       label: 'By file name',
       detail: 'Follows an album’s track numbers',
       glyph: 'format-list-numbered',
-      run: sortBy(TRACK_ORDERS.fileName),
+      run: sortBy(TRACK_ORDERS.fileName, 'Sorted by file name'),
     },
-    { label: 'Shortest first', glyph: 'schedule', run: sortBy(TRACK_ORDERS.length) },
-    { label: 'Reverse the order', glyph: 'swap-vert', run: sortBy(TRACK_ORDERS.reverse) },
+    {
+      label: 'Shortest first',
+      glyph: 'schedule',
+      run: sortBy(TRACK_ORDERS.length, 'Sorted by length'),
+    },
+    {
+      label: 'Reverse the order',
+      glyph: 'swap-vert',
+      run: sortBy(TRACK_ORDERS.reverse, 'Order reversed'),
+    },
   ])
 }
 

@@ -1,4 +1,4 @@
-// The one toast.
+// The toasts. A message gives way to the next, but one with an action, such as Undo, stays its time.
 import { useEffect } from 'react'
 import { AccessibilityInfo, Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -18,6 +18,7 @@ interface NoticeAction {
 }
 
 interface Notice {
+  id: number
   message: string
   problem: boolean
   action?: NoticeAction
@@ -28,14 +29,22 @@ interface Notice {
 /** Clears the dock and the bar beneath it. */
 const HEIGHT_ABOVE_BARS = 136
 
-const useNotice = create<Notice | null>(() => null)
+const useNotices = create<{ notices: Notice[] }>(() => ({ notices: [] }))
+let lastId = 0
 
-function show(notice: Notice | null) {
-  useNotice.getState()?.onLapse?.()
-  useNotice.setState(notice, true)
-  if (notice) AccessibilityInfo.announceForAccessibility(notice.message)
+const takeDown = (id: number) =>
+  useNotices.setState(({ notices }) => ({ notices: notices.filter((each) => each.id !== id) }))
+
+function show(notice: Omit<Notice, 'id'>) {
+  const id = ++lastId
+  const stays = ({ action, problem, message }: Notice) =>
+    action && !(problem && message === notice.message)
+  useNotices.setState(({ notices }) => ({ notices: [...notices.filter(stays), { ...notice, id }] }))
+  AccessibilityInfo.announceForAccessibility(notice.message)
+  return () => takeDown(id)
 }
 
+/** Returns a function that withdraws the toast without letting it lapse. */
 export const notify = (message: string, action?: NoticeAction, onLapse?: () => void) =>
   show({ message, problem: false, action, onLapse })
 
@@ -46,45 +55,55 @@ export function notifyProblem(message: string, action?: NoticeAction) {
   show({ message, problem: true, action })
 }
 
-export function Notices() {
-  const notice = useNotice()
+function Toast({ id, message, problem, action, onLapse }: Notice) {
   const styles = useStyles()
-  const { bottom } = useSafeAreaInsets()
 
   useEffect(() => {
-    if (!notice) return
-    const timer = setTimeout(() => show(null), notice.problem || notice.action ? 8000 : 3500)
+    const lapse = () => {
+      takeDown(id)
+      onLapse?.()
+    }
+    const timer = setTimeout(lapse, problem || action ? 8000 : 3500)
     return () => clearTimeout(timer)
-  }, [notice])
+  }, [id, problem, action, onLapse])
 
-  const action = notice?.action
+  return (
+    <View style={[styles.toast, arrival]}>
+      <View style={styles.words}>
+        <Glyph
+          name={problem ? 'error-outline' : 'check-circle'}
+          size={18}
+          tone={problem ? 'danger' : 'good'}
+        />
+        <Txt kind="meta" style={styles.message}>
+          {message}
+        </Txt>
+      </View>
+      {action && (
+        <Button
+          kind="quiet"
+          label={action.label}
+          accessibilityHint={message}
+          onPress={() => {
+            takeDown(id)
+            action.run()
+          }}
+        />
+      )}
+    </View>
+  )
+}
+
+export function Notices() {
+  const { notices } = useNotices()
+  const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
   return (
     <AboveTrays>
       <View role="status" style={[styles.band, { bottom: bottom + HEIGHT_ABOVE_BARS }]}>
-        {notice && (
-          <View key={notice.message} style={[styles.toast, arrival]}>
-            <View style={styles.words}>
-              <Glyph
-                name={notice.problem ? 'error-outline' : 'check-circle'}
-                size={18}
-                tone={notice.problem ? 'danger' : 'good'}
-              />
-              <Txt kind="meta" style={styles.message}>
-                {notice.message}
-              </Txt>
-            </View>
-            {action && (
-              <Button
-                kind="quiet"
-                label={action.label}
-                onPress={() => {
-                  useNotice.setState(null, true)
-                  action.run()
-                }}
-              />
-            )}
-          </View>
-        )}
+        {notices.map((notice) => (
+          <Toast key={notice.id} {...notice} />
+        ))}
       </View>
     </AboveTrays>
   )
@@ -96,7 +115,10 @@ const useStyles = themed((paint) => ({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
+    // The oldest is lowest, so that an Undo does not move when a message arrives.
+    flexDirection: 'column-reverse',
     alignItems: 'center',
+    gap: space.sm,
     pointerEvents: 'box-none',
   },
   toast: {
