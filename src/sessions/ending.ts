@@ -47,7 +47,7 @@ async function end(session: GameSession, ending: Ending): Promise<boolean> {
 }
 
 const lullText = (session: GameSession, since: number) =>
-  `The last touch was on ${momentText(session, since)}, ` +
+  `Nothing was touched for an hour or more after ${momentText(session, since)}, ` +
   `${durationText(since - session.startedAt)} into the session.`
 
 export async function askToEnd(session: GameSession) {

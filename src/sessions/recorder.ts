@@ -11,7 +11,7 @@ import { playStarted, type Play } from '@/playback/live'
 import { holdSystemSession } from '@/playback/systemSession'
 import { recapsOf, recordingOf } from './select'
 import type { SessionDetails } from './systems'
-import { lastTouch, watchTouchesFrom } from './touch'
+import { lastTouch, notePlay, watchTouchesFrom } from './touch'
 
 export const HEARTBEAT_MS = 30_000
 
@@ -53,10 +53,8 @@ const storeHeartbeat = () => void (storing = storing.then(storeNow))
 function recordPlay(play: Play) {
   const session = recordingOf(readRows())
   if (!session) return
-  const at = sessionNow(session)
-  unstored.push({ ...play, sessionId: session.id, at })
-  // A track may have followed on by itself, but somebody started a tile.
-  if (play.playerId) watchTouchesFrom(at)
+  unstored.push({ ...play, sessionId: session.id, at: sessionNow(session) })
+  notePlay(play.playerId ? 'tile' : 'track')
   void storePlays()
 }
 
