@@ -28,10 +28,12 @@ export function createEngine(platform: AudioPlatform, limits = SHELF_LIMITS): So
   }
 
   const rooms = createRooms({ context, output: master.node, gain: host.gain, wakeAfter })
-  const stage: Stage = { host, shelf, attach: rooms.attach, isPaused: () => paused }
+  // While paused the clock stands still, so a fade would be heard after the resume.
+  const fadeOutFor = (wantedMs: number) => (paused ? 0 : wantedMs)
+  const stage: Stage = { host, shelf, attach: rooms.attach, isPaused: () => paused, fadeOutFor }
 
   return {
-    effects: rooms,
+    effects: { ...rooms, cutTails: (fadeMs) => rooms.cutTails(fadeOutFor(fadeMs)) },
     now: () => context.currentTime,
     preload(clip, loop) {
       run()

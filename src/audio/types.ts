@@ -54,7 +54,10 @@ export interface Voice {
   /** Glides to a linear gain, over a few ms by default. Fades carry on underneath. */
   setGain(gain: number, overMs?: number): void
   setLoop(loop: boolean): void
-  /** Fades out and ends; even 0 ramps for a few ms. A later, shorter stop takes over. */
+  /**
+   * Fades out and ends; even 0 ramps for a few ms. A later, shorter stop takes over. While the
+   * engine is paused it ends at once.
+   */
   stop(fadeMs: number, curve?: FadeCurve): void
   /** Calls off a stop and fades back up from where it is. False if it is too late. */
   revive(fadeMs: number): boolean

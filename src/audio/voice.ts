@@ -14,6 +14,8 @@ export interface Stage {
   /** Carries a voice to the output. Returns a function that takes it off. */
   attach(bus: string, voice: AudioNode): () => void
   isPaused(): boolean
+  /** How long a fade-out that is asked to take `wantedMs` takes. */
+  fadeOutFor(wantedMs: number): number
 }
 
 const GLIDE_MS = 30
@@ -205,10 +207,11 @@ export class GraphVoice implements Voice {
     this.follower?.planStart()
   }
 
-  stop(fadeMs: number, curve: FadeCurve = this.request.curve ?? 'linear') {
+  stop(wantedMs: number, curve: FadeCurve = this.request.curve ?? 'linear') {
     if (this.outcome) return
+    const fadeMs = this.stage.fadeOutFor(wantedMs)
     // A paused clock would hold even the shortest ramp over until the resume.
-    const isSilent = this.now <= this.startsAt || (fadeMs === 0 && this.stage.isPaused())
+    const isSilent = this.now <= this.startsAt || this.stage.isPaused()
     if (isSilent && (!this.heard || fadeMs === 0)) this.end('stopped')
     else if (this.now + fadeMs / 1000 < this.stopsAt) this.moveTo(0, fadeMs, curve)
   }

@@ -15,11 +15,10 @@ let fadingUntil = 0
 
 /** Everything fades. Pressed again during that fade, it cuts. */
 function stopAll() {
-  const { tiles, held } = useLive.getState()
   const now = soundEngine().now()
-  const fadeMs = held || now < fadingUntil ? 0 : STOP_ALL_FADE_MS
+  const fadeMs = now < fadingUntil ? 0 : STOP_ALL_FADE_MS
   fadingUntil = now + fadeMs / 1000
-  stopTiles(tiles.keys(), fadeMs)
+  stopTiles(useLive.getState().tiles.keys(), fadeMs)
   stopPlaylist(fadeMs)
   soundEngine().effects.cutTails(fadeMs)
   setHeld(false)

@@ -100,8 +100,7 @@ export function stopTiles(playerIds: Iterable<string>, fadeMs?: number) {
     const tile = sounding.get(playerId)
     if (!tile) continue
     const fade = fadeMs ?? tile.player.fadeOutMs
-    // While held the clock stands still, so a fade would be heard after the resume.
-    if (fade === 0 || tile.live.phase === 'loading' || useLive.getState().held) cut(playerId)
+    if (fade === 0 || tile.live.phase === 'loading') cut(playerId)
     else {
       tile.voice.stop(fade)
       setPhase(tile, 'fading')

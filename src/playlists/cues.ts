@@ -4,7 +4,6 @@ import { adjust, readRows } from '@/db/catalog'
 import { preferencesOf, tracksOf } from '@/db/select'
 import type { AudioFile, Catalog, Playlist } from '@/db/tables'
 import { mixedGain } from '@/playback/levels'
-import { useLive } from '@/playback/live'
 import { startVoice } from '@/playback/voices'
 import type { Bookmark } from './bookmarks'
 import {
@@ -113,8 +112,7 @@ export function openCue(
 }
 
 export function closeCue(cue: Cue, fadeMs: number) {
-  // While held the clock stands still, so a fade would be heard after the resume.
-  cue.voice.stop(cue.begun && !useLive.getState().held ? fadeMs : 0, 'equalPower')
+  cue.voice.stop(cue.begun ? fadeMs : 0, 'equalPower')
 }
 
 /** Fades out every cue but those in `spared`, and hurries any that were fading more slowly. */

@@ -87,7 +87,7 @@ export function createFakeEngine() {
         stopsAt = Math.min(stopsAt, nowMs + Math.max(fadeMs, SHORTEST_FADE_MS))
         voice.state = 'fading'
         voice.stopFadeMs = fadeMs
-        if (engine.paused && fadeMs === 0) end('stopped')
+        if (engine.paused) end('stopped')
         else planEnd()
       },
       revive() {
