@@ -33,7 +33,8 @@ export async function connect(): Promise<void> {
   const sqlite = await openDatabaseAsync(DATABASE_NAME)
   try {
     await migrate(sqlite, async (source) => (await execute(sqlite, source, []))[0] as number[])
-    await sqlite.execAsync('PRAGMA foreign_keys = ON')
+    // Grouping thousands of plays would otherwise go through a temporary file.
+    await sqlite.execAsync('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY')
   } catch (error) {
     await sqlite.closeAsync()
     throw error

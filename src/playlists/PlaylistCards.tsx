@@ -1,7 +1,7 @@
 // The playlist strip drawn from plain props, so that a board and a remote can both show it.
 import { LinearGradient } from 'expo-linear-gradient'
 import { memo } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { blend, tint } from '@/lib/colors'
 import { countText } from '@/lib/wording'
 import type { Send } from '@/playback/commands'
@@ -10,6 +10,7 @@ import { GlyphButton } from '@/ui/Button'
 import { feel } from '@/ui/feel'
 import { Glyph } from '@/ui/Glyph'
 import { themed, usePaint } from '@/ui/paint'
+import { PillStrip } from '@/ui/Pill'
 import { Press } from '@/ui/Press'
 import { corner, space } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
@@ -93,13 +94,7 @@ export function PlaylistCards({ playlists, onCreate, ...actions }: Props) {
   const styles = useStyles()
   if (playlists.length === 0 && !onCreate) return null
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.cards}
-    >
+    <PillStrip>
       {playlists.map((playlist) => (
         <Card key={playlist.id} {...playlist} {...actions} />
       ))}
@@ -113,20 +108,19 @@ export function PlaylistCards({ playlists, onCreate, ...actions }: Props) {
           )}
         </Press>
       )}
-    </ScrollView>
+    </PillStrip>
   )
 }
 
 const HEIGHT = 48
 
 const useStyles = themed((paint) => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  cards: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   // Its width never follows its words, so nothing moves under the thumb when a track changes.
   card: {
     width: 164,
     maxWidth: 290,
     minHeight: HEIGHT,
+    marginVertical: space.xs,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -151,6 +145,7 @@ const useStyles = themed((paint) => ({
   create: {
     minWidth: HEIGHT,
     minHeight: HEIGHT,
+    marginVertical: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -25,8 +25,6 @@ function remembered<Sums>(
     const [found] = await orm.select().from(table).where(eq(table.id, key.id))
     const kept = found && { stamp: found.stamp, sums: JSON.parse(found.sums) as Sums }
     if (kept?.stamp === key.stamp) return kept.sums
-    // Grouping thousands of plays would otherwise go through a temporary file.
-    await orm.run(sql`PRAGMA temp_store = MEMORY`)
     const sums = await addUp(orm, kept)
     const row = { ...key, sums: JSON.stringify(sums) }
     // A full disk, or a session deleted meanwhile, only means adding up again next time.

@@ -80,6 +80,6 @@ const useStyles = themed((paint) => ({
   text: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   strip: { flexGrow: 0, flexShrink: 0 },
-  stripContent: { gap: space.sm, paddingHorizontal: space.lg, alignItems: 'center' },
+  stripContent: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, alignItems: 'center' },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 }))
