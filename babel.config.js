@@ -9,7 +9,13 @@ const importByRequire = ({ template }) => ({
   },
 })
 
+/** The browser has no second runtime, so it needs no copy of each worklet's source. */
+const browserWorklets = ['react-native-worklets/plugin', { omitNativeOnlyData: true }]
+
 module.exports = (api) => ({
-  presets: ['babel-preset-expo'],
-  plugins: api.env('test') ? [importByRequire] : [],
+  presets: [['babel-preset-expo', { web: { worklets: false, reanimated: false } }]],
+  plugins: [
+    ...(api.env('test') ? [importByRequire] : []),
+    ...(api.caller((caller) => caller?.platform === 'web') ? [browserWorklets] : []),
+  ],
 })

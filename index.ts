@@ -1,1 +1,4 @@
-import 'expo-router/entry'
+import '@/platform/entry'
+import { openEarly } from '@/shell/opening'
+
+openEarly()

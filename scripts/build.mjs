@@ -1,8 +1,16 @@
 // Builds the browser app into dist/web, and the local server that serves it into dist/desktop.mjs.
+import { join } from 'node:path'
 import { build } from 'esbuild'
+import { orderScripts } from './page.mjs'
 import { ROOT, run, whenChanged } from './run.mjs'
 
-const CONFIG = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'scripts/build.mjs']
+const CONFIG = [
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'scripts/build.mjs',
+  'scripts/page.mjs',
+]
 const SOURCE = ['index.ts', 'app', 'src', 'assets', 'public', 'patches', 'package-lock.json']
 
 await build({
@@ -15,9 +23,10 @@ await build({
   format: 'esm',
 })
 
-await whenChanged('dist/.built', [...CONFIG, ...SOURCE], () =>
+await whenChanged('dist/.built', [...CONFIG, ...SOURCE], () => {
   run('npx expo export --platform web --output-dir dist/web', {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
-  }),
-)
+  })
+  orderScripts(join(ROOT, 'dist/web'))
+})

@@ -2,7 +2,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
-import { useLaunch } from '@/shell/launch'
+import { useLaunch } from '@/shell/opening'
 import { createWorld, installWorld } from './catalog'
 
 export { act, createWorld, screen }

@@ -24,11 +24,15 @@ export async function migrate(
   sqlite: SQLiteDatabase,
   ask: (source: string) => Promise<number[]>,
 ): Promise<void> {
-  const [found = 0] = await ask('PRAGMA user_version')
+  // Both are asked at once. An empty or newer database may fail the second, which is then not read.
+  const version = ask('PRAGMA user_version')
+  const health = ask(HEALTH)
+  await Promise.allSettled([version, health])
+  const [found = 0] = await version
   if (found > DATABASE_VERSION) {
     throw new Error('Your data was saved by a newer version of the app. Update the app to open it.')
   }
-  const [settings, whole] = found === 0 ? [0, 1] : await ask(HEALTH)
+  const [settings, whole] = found === 0 ? [0, 1] : await health
   if (!whole) throw new Error('The database is damaged.')
   if (!settings) await refuseIfAudioRemains()
 

@@ -11,13 +11,15 @@ import { Notices } from '@/ui/notices'
 import { themed, usePaint } from '@/ui/paint'
 import { useTrayCount } from '@/ui/Tray'
 import { OpenTrays } from '@/ui/trays'
+import { afterLaunch } from './afterLaunch'
 import { Footing } from './Footing'
-import { launch, useLaunch } from './launch'
+import { launch } from './launch'
 import { LaunchTrouble, OtherTab } from './LaunchTrouble'
+import { useLaunch } from './opening'
 
 void SplashScreen.preventAutoHideAsync()
 
-function Screens() {
+function Screens({ ready }: { ready: boolean }) {
   const paint = usePaint()
   const calm = useCalm()
   // Android has no modal views: what a sheet covers must hide itself from the screen reader.
@@ -32,6 +34,7 @@ function Screens() {
     >
       <View role="main" style={styles.fill}>
         <Stack
+          screenLayout={afterLaunch}
           screenOptions={{
             headerShown: false,
             animation: calm ? 'fade' : 'fade_from_bottom',
@@ -42,7 +45,7 @@ function Screens() {
           }}
         />
       </View>
-      <Footing />
+      {ready && <Footing />}
     </View>
   )
 }
@@ -61,7 +64,9 @@ export function AppShell() {
   return (
     <TouchRoot style={styles.root}>
       <StatusBar style={isLight ? 'dark' : 'light'} />
-      {state.step === 'ready' && <Screens />}
+      {(state.step === 'opening' || state.step === 'ready') && (
+        <Screens ready={state.step === 'ready'} />
+      )}
       {state.step === 'waiting' && <OtherTab />}
       {state.step === 'failed' && <LaunchTrouble error={state.error} retry={launch} />}
       <OpenTrays />

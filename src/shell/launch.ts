@@ -1,31 +1,22 @@
-// Opens the user's data, then starts what runs for the life of the app.
-import { create } from 'zustand'
-import { openCatalog, readRows, saveFailed } from '@/db/catalog'
+// Waits for the user's data, then starts what runs for the life of the app.
+import { readRows, saveFailed } from '@/db/catalog'
 import { startEffects } from '@/effects/start'
 import { causeText } from '@/lib/wording'
 import { startLibrary } from '@/library/start'
 import { prepareAudioFolder } from '@/platform/audioFolder'
-import { claimData } from '@/platform/singleTab'
 import { startPlayback } from '@/playback/start'
 import { startSystemSession } from '@/playback/systemSession'
 import { startSessions } from '@/sessions/start'
 import { applyPreferences } from '@/settings/apply'
 import { notifyProblem } from '@/ui/notices'
 import { loadTypefaces } from '@/ui/typefaces'
-
-/** `waiting`: another tab has the data, and this one takes over when that closes. */
-export type Launch = { step: 'opening' | 'waiting' | 'ready' } | { step: 'failed'; error: unknown }
-
-export const useLaunch = create<Launch>(() => ({ step: 'opening' }))
-
-// Asked for while the shell first renders, so that the answer is in before `launch` needs it.
-const claim = claimData(() => useLaunch.setState({ step: 'waiting' }, true))
+import { openData, useLaunch } from './opening'
 
 export async function launch() {
   if (useLaunch.getState().step === 'failed') useLaunch.setState({ step: 'opening' }, true)
   // Nothing below this may run on data that did not open: clean-up would take it for empty.
   try {
-    await Promise.all([claim.then(openCatalog), loadTypefaces()])
+    await Promise.all([openData(), loadTypefaces()])
   } catch (error) {
     return useLaunch.setState({ step: 'failed', error }, true)
   }

@@ -3,3 +3,5 @@ declare module '@assets/*' {
   const asset: number
   export default asset
 }
+
+declare module 'expo-router/entry'
