@@ -1,15 +1,12 @@
 // Every screen and sheet, checked by axe and for content wider than the window.
 import axe from 'axe-core'
-import { button } from './support/app'
-import { campaign } from './support/campaign'
-import { seed } from './support/seed'
 import { expect, test } from './support/test'
+import { tour } from './support/tour'
 
 async function faultsOn(page) {
-  await page.evaluate(axe.source)
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source)
   return page.evaluate(async () => {
-    // That rule wants a row's details in its name too. Ours give them as the description.
-    const rules = { 'label-content-name-mismatch': { enabled: false } }
+    const rules = { 'label-content-name-mismatch': { enabled: true } }
     const { violations } = await window.axe.run({ resultTypes: ['violations'], rules })
     const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -21,33 +18,21 @@ async function faultsOn(page) {
   })
 }
 
+// Text that is still fading in has too little contrast.
+test.use({ contextOptions: { reducedMotion: 'reduce' } })
+
 for (const [theme, width] of [
   ['dark', 320],
   ['light', 1180],
 ]) {
-  test(`no screen has a serious axe finding: ${theme}, ${width} wide`, async ({ page }) => {
+  test(`no screen has a serious axe finding: ${theme}, ${width} wide`, async ({
+    page,
+    browser,
+    server,
+  }) => {
     test.slow()
-    await page.emulateMedia({ reducedMotion: 'reduce' })
     await page.setViewportSize({ width, height: 800 })
-    const { world, screens } = campaign({ theme })
-    await seed(page, world)
-
-    for (const { path, sheets = [] } of screens) {
-      await page.goto(path)
-      await expect(page.getByRole('heading', { level: 1 })).toBeVisible()
-      expect.soft(await faultsOn(page), path).toEqual([])
-      for (const opener of sheets) {
-        await button(page, opener).click()
-        await page
-          .getByRole('dialog')
-          .evaluate((sheet) =>
-            Promise.all(sheet.getAnimations({ subtree: true }).map(({ finished }) => finished)),
-          )
-        expect.soft(await faultsOn(page), opener).toEqual([])
-        await page.keyboard.press('Escape')
-        await expect(page.getByRole('dialog')).toHaveCount(0)
-        await expect.soft(button(page, opener)).toBeFocused()
-      }
-    }
+    const visit = async (device, name) => expect.soft(await faultsOn(device), name).toEqual([])
+    await tour({ page, browser, server, preferences: { theme }, visit })
   })
 }

@@ -4,11 +4,16 @@ import { io } from 'socket.io-client'
 import { button, tab, textField } from './app'
 import { attachEar } from './ear'
 
-/** Presses Start Server on the open board, and returns what a client needs to join. */
-export async function startHosting(page, { address }) {
-  await button(page, 'Start Server').click()
+/** What a client needs to join, from the open sheet of host details. */
+export async function readHostDetails(page, { address }) {
   const read = async (pattern) => (await page.getByText(pattern).innerText()).split(' ')[1]
-  const host = { address, port: await read(/^Port \d+$/), code: await read(/^Code \d{4}$/) }
+  return { address, port: await read(/^Port \d+$/), code: await read(/^Code \d{4}$/) }
+}
+
+/** Presses Start Server on the open board, and returns its details. */
+export async function startHosting(page, server) {
+  await button(page, 'Start Server').click()
+  const host = await readHostDetails(page, server)
   await button(page, 'Close').click()
   return host
 }

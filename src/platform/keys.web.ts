@@ -1,3 +1,4 @@
+import { stepThroughGroup } from './focus.web'
 import type { KeyHandler } from './keys'
 
 type KeyEvent = Pick<KeyboardEvent, 'key' | 'altKey' | 'ctrlKey' | 'metaKey' | 'preventDefault'>
@@ -7,8 +8,14 @@ function offer(event: KeyEvent, handler: KeyHandler) {
   if (handler(event.key, { alt: event.altKey })) event.preventDefault()
 }
 
+const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 }
+
 export const keyProps = (handler: KeyHandler): object => ({
-  onKeyDown: (event: KeyEvent) => offer(event, handler),
+  onKeyDown: (event: KeyEvent & { target: Element }) =>
+    offer(event, (key, held) => {
+      const step = held.alt ? undefined : ARROWS[key]
+      return handler(key, held) || (!!step && stepThroughGroup(event.target, step))
+    }),
 })
 
 export function listenForKeys(handler: KeyHandler) {

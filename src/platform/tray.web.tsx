@@ -1,27 +1,57 @@
-// The browser's sheet is a modal dialog, which brings Escape, a focus trap and focus return.
-import { useEffect, useState, type ReactNode } from 'react'
+// The browser's sheet: a modal dialog, with everything beneath it inert and toasts above it.
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react'
 import { createPortal } from 'react-dom'
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { enterSheet, recoverFocus, wrapTab } from './focus.web'
 import { arrival } from './moving'
 import type { TrayFrameProps } from './tray'
 
 export { TextInput as TrayAwareInput } from 'react-native'
 
+/** The open sheets, the topmost last. */
+let open: HTMLElement[] = []
+
+function stack(sheets: HTMLElement[]) {
+  open = sheets
+  const layers = [document.getElementById('root'), ...sheets]
+  layers.forEach((layer, index) => layer?.toggleAttribute('inert', index < sheets.length))
+}
+
+const WHOLE_WINDOW = { position: 'fixed', inset: 0, zIndex: 1, display: 'flex' } as const
+const SCRIM = { position: 'absolute', inset: 0 } as const
+
 export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameProps) {
-  // The modal notes where focus was too late when a field in it takes focus by itself.
-  const [opener] = useState(document.activeElement)
-  useEffect(
-    () => () => {
-      const unclaimed = document.activeElement === document.body
-      if (unclaimed && opener instanceof HTMLElement) opener.focus()
-    },
-    [opener],
-  )
+  const dialog = useRef<HTMLDivElement>(null)
+
+  useLayoutEffect(() => {
+    const sheet = dialog.current
+    if (!sheet) return
+    stack([...open, sheet])
+    enterSheet(sheet)
+    return () => {
+      stack(open.filter((other) => other !== sheet))
+      // Once it has left the page, and any sheet that takes its place has come.
+      queueMicrotask(() => recoverFocus())
+    }
+  }, [])
+
+  useEffect(() => {
+    const onKeyDown = (event: KeyboardEvent) => {
+      if (open.at(-1) !== dialog.current || event.defaultPrevented) return
+      if (event.key === 'Tab') wrapTab(event)
+      if (event.key !== 'Escape' || event.repeat || event.isComposing) return
+      event.preventDefault()
+      onClose()
+    }
+    document.addEventListener('keydown', onKeyDown, true)
+    return () => document.removeEventListener('keydown', onKeyDown, true)
+  }, [onClose])
 
   const floating = useWindowDimensions().width >= 600
-  return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
-      <View style={[styles.stage, floating && styles.centred, { backgroundColor: colors.scrim }]}>
+  return createPortal(
+    <div ref={dialog} role="dialog" aria-modal aria-label={label} style={WHOLE_WINDOW}>
+      <View style={[styles.stage, floating && styles.centred]}>
+        <div style={{ ...SCRIM, background: colors.scrim }} onClick={() => onClose()} />
         <View
           style={[
             styles.sheet,
@@ -33,10 +63,9 @@ export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameP
         >
           {tall ? children : <ScrollView>{children}</ScrollView>}
         </View>
-        {/* After the sheet, so that focus starts inside it. */}
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </View>
-    </Modal>
+    </div>,
+    document.body,
   )
 }
 
@@ -47,7 +76,6 @@ const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   centred: { justifyContent: 'center' },
   sheet: {
-    zIndex: 1,
     width: '100%',
     maxWidth: 560,
     maxHeight: '88%',

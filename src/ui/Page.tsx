@@ -1,8 +1,9 @@
 // The frame of every screen. The dock and the bars below it belong to the shell.
-import { router, type Href } from 'expo-router'
+import { router, useFocusEffect, type Href } from 'expo-router'
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { focusScreen } from '@/platform/focus'
 import { arrival } from '@/platform/moving'
 import { Halo } from './Artwork'
 import { GlyphButton } from './Button'
@@ -36,6 +37,7 @@ export function Page(props: PageProps) {
   const styles = useStyles()
   const { top, left, right } = useSafeAreaInsets()
   const calm = useCalm()
+  useFocusEffect(focusScreen)
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {hue && <Halo hue={hue} />}

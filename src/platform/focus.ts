@@ -1,0 +1,4 @@
+// Keyboard focus as screens come and go. A phone's navigator moves it by itself.
+
+/** Call it when a screen comes to the front. */
+export const focusScreen = () => {}
