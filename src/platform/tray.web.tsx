@@ -31,7 +31,7 @@ export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameP
     return () => {
       stack(open.filter((other) => other !== sheet))
       // Once it has left the page, and any sheet that takes its place has come.
-      queueMicrotask(() => recoverFocus())
+      queueMicrotask(recoverFocus)
     }
   }, [])
 

@@ -1,4 +1,6 @@
+import { useEffect } from 'react'
 import { ActivityIndicator } from 'react-native'
+import { recoverFocus } from '@/platform/focus'
 import { Glyph, type GlyphName } from './Glyph'
 import { themed, usePaint } from './paint'
 import { Press, type PressProps } from './Press'
@@ -26,6 +28,7 @@ export function Button({ kind = 'plain', glyph, text, busy, style, ...rest }: Bu
   const styles = useStyles()
   const paint = usePaint()
   const tone = TONES[kind]
+  useEffect(() => (busy ? recoverFocus : undefined), [busy])
   return (
     <Press {...rest} disabled={rest.disabled || busy} style={[styles.button, styles[kind], style]}>
       {busy ? (
