@@ -7,6 +7,8 @@ import { Pressable, StyleSheet, View, type PressableProps, type ViewProps } from
 type Props = Omit<PressableProps, 'children'> & Pick<ViewProps, 'style'> & { children?: ReactNode }
 
 const SHOWN = { display: 'contents', pointerEvents: 'none' } as const
+/** Shows the press at once, as a phone does, and renders its release only after the click. */
+const PROMPT = { delayPressIn: 0, delayPressOut: 1 }
 
 export function HintedPressable({ accessibilityHint = '', style, children, ...rest }: Props) {
   // react-native-web drops both `accessibilityHint` and `aria-description`.
@@ -15,7 +17,7 @@ export function HintedPressable({ accessibilityHint = '', style, children, ...re
   }
   return (
     <View style={style}>
-      <Pressable ref={describe} style={styles.layer} {...rest} />
+      <Pressable ref={describe} style={styles.layer} {...PROMPT} {...rest} />
       <div aria-hidden style={SHOWN}>
         {children}
       </div>
