@@ -7,6 +7,15 @@ const sqliteDouble = { connection: undefined, path: ':memory:' }
 const bindable = (value) =>
   typeof value === 'boolean' || Number.isInteger(value) ? BigInt(value) : value
 
+// The addon is loaded once a process, and keeps throwing the `Error` of the first test file's realm.
+function run(prepared, args) {
+  try {
+    return prepared.run(args)
+  } catch ({ message }) {
+    throw new Error(message)
+  }
+}
+
 class NativeDatabase {
   async initAsync() {
     this.connection = sqliteDouble.connection = new Sqlite(sqliteDouble.path)
@@ -32,7 +41,7 @@ class NativeStatement {
   async runAsync(_database, values, blobs) {
     const args = Object.values({ ...values, ...blobs }).map(bindable)
     if (!this.prepared.reader) {
-      const { changes, lastInsertRowid } = this.prepared.run(args)
+      const { changes, lastInsertRowid } = run(this.prepared, args)
       return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] }
     }
     const [first = [], ...rest] = this.prepared.raw().all(args)
