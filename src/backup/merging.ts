@@ -37,11 +37,20 @@ function mergeTypes(catalog: Catalog, types: Rows['soundTypes']) {
   return { added, idHere: (id: string) => twins.get(id) ?? id }
 }
 
+/** For a file whose id has gone to other audio. Not random: the plan is worked out more than once. */
+function underNewId(file: AudioFile, taken: ReadonlySet<string>): AudioFile {
+  const stem = file.hash.slice(0, 32)
+  let id = stem
+  for (let count = 2; taken.has(id); count++) id = `${stem}-${count}`
+  return { ...file, id, localUri: file.localUri.replace(/^[^.]+/, id) }
+}
+
 /** The same bytes are stored once, so files match by hash. `used` are those that new rows play. */
 function mergeFiles(catalog: Catalog, files: readonly AudioFile[], used: ReadonlySet<string>) {
   const here = [...catalog.audioFiles.values()]
   const byHash = new Map(here.map((file) => [file.hash, file]))
   const names = new Set(here.map(({ localUri }) => localUri))
+  const ids = new Set([...here, ...files].map(({ id }) => id))
   const twins = new Map<string, string>()
   const added: AudioFile[] = []
   const mended: AudioFile[] = []
@@ -57,10 +66,7 @@ function mergeFiles(catalog: Catalog, files: readonly AudioFile[], used: Readonl
       mended.push(twin)
       byHash.set(file.hash, { ...twin, missing: false })
     } else if (used.has(file.id) || (file.keep && !file.missing)) {
-      // Its id has gone to other audio since, so it takes one that the next restore will find.
-      const id = file.hash.slice(0, 32)
-      const taken = relinked || names.has(file.localUri)
-      const row = taken ? { ...file, id, localUri: file.localUri.replace(/^[^.]+/, id) } : file
+      const row = relinked || names.has(file.localUri) ? underNewId(file, ids) : file
       twins.set(file.id, row.id)
       byHash.set(file.hash, row)
       added.push(row)
