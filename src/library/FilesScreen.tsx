@@ -26,7 +26,7 @@ import { FileBrowser } from './browsing/FileBrowser'
 import { showFile } from './browsing/FileTray'
 import { useListing, type Listing } from './browsing/useListing'
 import { ACCEPTED } from '@/formats/types'
-import { WorkMeter } from './importing/ImportTray'
+import { filesText, WorkMeter } from './importing/ImportTray'
 import { showImport, useImport } from './importing/stage'
 import { checkStoredFiles, relinkFolder } from './missing'
 import { StorageRows } from './StorageRows'
@@ -48,7 +48,13 @@ function RunningImport() {
   const { stage, hidden } = useImport()
   if (stage?.step !== 'working' || !hidden) return null
   return (
-    <Press flat label="Show the import" style={[styles.card, styles.running]} onPress={showImport}>
+    <Press
+      flat
+      label="Show the import"
+      accessibilityHint={`${stage.title}: ${filesText(stage)}`}
+      style={[styles.card, styles.running]}
+      onPress={showImport}
+    >
       <WorkMeter stage={stage} />
     </Press>
   )
@@ -67,8 +73,7 @@ function Summary({ files }: { files: readonly AudioFile[] }) {
       {missing > 0 && (
         <ListRow
           label="Relink missing files"
-          text={`${countText(missing, 'file is', 'files are')} missing`}
-          detail="Point at a folder to relink all that match."
+          detail={`${countText(missing, 'file is', 'files are')} missing. Pick the folder that has the originals.`}
           lead={<Glyph name="link-off" tone="danger" />}
           trail={<Glyph name="chevron-right" tone="muted" />}
           style={styles.card}

@@ -1,7 +1,7 @@
 // The search box, filters and list that the Library tab and its picker share.
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { readRows } from '@/db/catalog'
 import type { AudioFile } from '@/db/tables'
 import { numberText } from '@/lib/wording'
@@ -17,15 +17,24 @@ import { openTray } from '@/ui/trays'
 import { Txt } from '@/ui/Txt'
 import { useLatest } from '@/ui/useLatest'
 import { lastFolder } from '../naming'
-import { FileRow } from './FileRow'
+import { FILE_ROW_HEIGHT, FileRow } from './FileRow'
 import { FILTERS, foldersOf, ORDERS, WHOLE_LIBRARY, type ListView } from './listing'
 import type { Listing } from './useListing'
 
 /** A new search is a new list, not rows added above the ones in view. */
 const NO_ANCHOR = { disabled: true }
 
-/** The list lays out every row that it is given, so it gets them as they are scrolled to. */
-const FIRST_ROWS = 60
+/** The list lays out every row that it is given, so it gets a windowful, and more as it scrolls. */
+function useReach({ view, files }: Listing) {
+  const windowful = Math.ceil(useWindowDimensions().height / FILE_ROW_HEIGHT)
+  const [reach, setReach] = useState({ view, rows: 0 })
+  const rows = Math.max(windowful, reach.view === view ? reach.rows : 0)
+  const data = useMemo(() => files.slice(0, rows), [files, rows])
+  const reachFurther = () => {
+    if (rows < files.length) startTransition(() => setReach({ view, rows: rows * 4 }))
+  }
+  return { data, reachFurther }
+}
 
 function chooseFolder({ change }: Listing) {
   const folders = [{ path: null, count: readRows().audioFiles.size }, ...foldersOf(readRows())]
@@ -78,9 +87,7 @@ interface Props {
 export function FileBrowser({ listing, ticking, children, ...on }: Props) {
   const { view, files, change, ticked } = listing
   const list = useRef<FlashListRef<AudioFile>>(null)
-  const [reach, setReach] = useState({ view, rows: FIRST_ROWS })
-  const rows = reach.view === view ? reach.rows : FIRST_ROWS
-  const data = useMemo(() => files.slice(0, rows), [files, rows])
+  const { data, reachFurther } = useReach(listing)
   const press = useLatest((file: AudioFile) =>
     ticking ? listing.toggle(file.id) : on.onOpen(file),
   )
@@ -128,7 +135,7 @@ export function FileBrowser({ listing, ticking, children, ...on }: Props) {
           ref={list}
           data={data}
           onEndReachedThreshold={2}
-          onEndReached={() => rows < files.length && setReach({ view, rows: rows * 4 })}
+          onEndReached={reachFurther}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={NO_ANCHOR}
           renderItem={({ item }) => (

@@ -17,6 +17,9 @@ import { relink } from '../missing'
 import { lastFolder } from '../naming'
 import { countUses } from '../usage'
 
+/** The least; large text makes a row taller. */
+export const FILE_ROW_HEIGHT = 60
+
 interface Props {
   file: AudioFile
   /** Makes it a checkbox. */
@@ -56,7 +59,7 @@ export const FileRow = memo(function FileRow({ file, ticked, onPress, onLongPres
         role={ticked === undefined ? 'button' : 'checkbox'}
         aria-checked={ticked}
         label={displayName}
-        accessibilityHint={detail}
+        accessibilityHint={`${lengthText(file.durationMs)} · ${detail}`}
         style={styles.body}
         onPress={() => onPress(file)}
         onLongPress={onLongPress && (() => onLongPress(file))}
@@ -91,7 +94,7 @@ const useStyles = themed((paint) => ({
   ticked: { backgroundColor: paint.wash },
   body: {
     flex: 1,
-    minHeight: 60,
+    minHeight: FILE_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -11,7 +11,11 @@ import { ReportTray } from './ReportTray'
 import { ReviewTray } from './ReviewTray'
 import { showImport, useImport, type Working } from './stage'
 
-export function WorkMeter({ stage: { current, files, bytes } }: { stage: Working }) {
+export const filesText = ({ files: [done, all] }: Working) =>
+  `${numberText(done)} of ${countText(all, 'file')}`
+
+export function WorkMeter({ stage }: { stage: Working }) {
+  const { current, files, bytes } = stage
   const [done, all] = bytes ?? files
   return (
     <View style={styles.meter}>
@@ -23,7 +27,7 @@ export function WorkMeter({ stage: { current, files, bytes } }: { stage: Working
       <Meter label="Import progress" share={done / all} />
       <View style={styles.figures}>
         <Txt kind="mono" tone="muted">
-          {numberText(files[0])} of {countText(files[1], 'file')}
+          {filesText(stage)}
         </Txt>
         {bytes && (
           <Txt kind="mono" tone="muted">

@@ -72,6 +72,8 @@ export function FolderRow(props: Editing & { folder: string | null; entries: Ent
   const leftOut = entries.every((entry) => entry.leftOut)
   const open = entries.filter((entry) => !entry.present && !entry.leftOut)
   const parent = folder?.split('/').at(-2)
+  const count = `${playlist ? 'Playlist of ' : ''}${countText(entries.length, 'sound')}`
+  const detail = parent ? `${count} · in ${parent}` : count
 
   const menu = () =>
     showMenu({ overline: countText(entries.length, 'sound'), title: folder ?? name }, [
@@ -90,7 +92,13 @@ export function FolderRow(props: Editing & { folder: string | null; entries: Ent
 
   return (
     <View style={[styles.row, styles.folder]}>
-      <Press flat label={`Options for ${folder ?? name}`} style={styles.heading} onPress={menu}>
+      <Press
+        flat
+        label={`Options for ${folder ?? name}`}
+        accessibilityHint={detail}
+        style={styles.heading}
+        onPress={menu}
+      >
         <View style={styles.icon}>
           <Glyph name={playlist ? 'queue-music' : 'folder'} tone="gold" />
         </View>
@@ -99,9 +107,7 @@ export function FolderRow(props: Editing & { folder: string | null; entries: Ent
             {name}
           </Txt>
           <Txt kind="caption" tone="muted" lines={1}>
-            {playlist ? 'Playlist of ' : ''}
-            {countText(entries.length, 'sound')}
-            {parent ? ` · in ${parent}` : ''}
+            {detail}
           </Txt>
         </View>
         <Glyph name="expand-more" size={18} tone="muted" />
@@ -119,6 +125,7 @@ export function EntryRow({ entry, boardId, onEdit }: Editing & { entry: Entry })
   const edit = (change: Edit) => onEdit([entry], change)
   const idle = leftOut || present
   const standing = leftOut ? 'Left out' : present ? 'Already there' : sizeText(source.size)
+  const detail = `${lengthText(facts.durationMs)} · ${standing}`
 
   const rename = () =>
     askName({
@@ -145,12 +152,18 @@ export function EntryRow({ entry, boardId, onEdit }: Editing & { entry: Entry })
   return (
     <View style={styles.row}>
       <AuditionButton sound={offeredSound(entry, choice.name)} />
-      <Press flat label={`Options for ${choice.name}`} style={styles.words} onPress={menu}>
+      <Press
+        flat
+        label={`Options for ${choice.name}`}
+        accessibilityHint={detail}
+        style={styles.words}
+        onPress={menu}
+      >
         <Txt kind="label" tone={idle ? 'muted' : 'ink'} lines={1} style={leftOut && styles.struck}>
           {choice.name}
         </Txt>
         <Txt kind="caption" tone="muted" lines={1}>
-          {lengthText(facts.durationMs)} · {standing}
+          {detail}
         </Txt>
       </Press>
       {boardId && !idle && !choice.playlist && (

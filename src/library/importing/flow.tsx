@@ -1,5 +1,6 @@
 // One import from start to end: read, review, store, report. Every way in comes through here.
 import { readRows } from '@/db/catalog'
+import { pace } from '@/lib/pace'
 import { causeText } from '@/lib/wording'
 import { freeBytes } from '@/platform/audioFolder'
 import type { SourceFile } from '@/platform/fileTypes'
@@ -91,6 +92,8 @@ export function storeStep(jobs: readonly Job[], to?: Destination) {
 
 /** Resolves when the report has been read, or passed over. */
 export async function reportStep(report: Report): Promise<void> {
+  // The last save has just redrawn a board, and both in one go would be a long stall.
+  await pace()
   if (!useImport.getState().hidden) {
     feel(report.advice ? 'refuse' : 'done')
     return new Promise((dismiss) => show({ step: 'ended', report, dismiss }))
