@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
-import { unzipSync, zipSync } from 'fflate'
+import { crc32 } from 'node:zlib'
+import { strFromU8, unzipSync, zipSync } from 'fflate'
 import { campaign, keptRows } from '../test/campaign'
 import { button, pick } from './support/app'
 import { readStorage, seed } from './support/seed'
@@ -27,7 +28,11 @@ test('back up, wipe and restore brings back every row and byte, once', async ({
   await seed(page, world, '/settings')
   const backup = await download(page, 'Back up everything')
   const entries = unzipSync(backup)
-  for (const [name, bytes] of world.audio) expect(bytes.equals(entries[name])).toBe(true)
+  for (const [name, bytes] of world.audio) {
+    expect(bytes.equals(entries[name])).toBe(true)
+    // Phones check this field of the ZIP's index, which is 30 bytes before an entry's name.
+    expect(backup.readUInt32LE(backup.lastIndexOf(name) - 30)).toBe(crc32(bytes))
+  }
 
   const fresh = await browser.newPage({ baseURL })
   await fresh.goto('/settings')
@@ -54,6 +59,23 @@ test('back up, wipe and restore brings back every row and byte, once', async ({
   expect(keptRows(database)).toEqual(keptRows(world.database))
   expect(audio).toEqual([...world.audio.keys()].sort())
   await fresh.close()
+})
+
+/** An archive's audio by name, and its rows by table and id. */
+function contentsOf(archive) {
+  const { 'manifest.json': manifest, ...audio } = unzipSync(archive)
+  const tables = Object.entries(JSON.parse(strFromU8(manifest)).tables)
+  const rows = tables.flatMap(([name, all]) => all.map((row) => [`${name} ${row.id}`, row]))
+  return { audio, rows: Object.fromEntries(rows) }
+}
+
+test('a backup in Android’s packing restores whole', async ({ page }) => {
+  const backup = readFileSync('test/fixtures/android-backup-1.zip')
+  await page.goto('/settings')
+  await offer(page, backup)
+  await button(page, 'Restore').click()
+  await expect(page.getByText('The backup was restored.')).toBeVisible()
+  expect(contentsOf(await download(page, 'Back up everything'))).toMatchObject(contentsOf(backup))
 })
 
 for (const [fault, spoil, message] of [

@@ -4,7 +4,7 @@ import { dirname, relative } from 'node:path'
 import { noise, tone, wav, wavFile } from '../test/sound/make'
 import { rms } from '../test/sound/measure'
 import { isNearLength, kindOf, readManifest, SAMPLE_FOLDERS } from '../test/sound/samples'
-import { button, pick, radio, slider, textField, toggle } from './support/app'
+import { button, pick, radio, slider, tab, textField, toggle } from './support/app'
 import { listen } from './support/ear'
 import { createWorld, readStorage, seed } from './support/seed'
 import { expect, test } from './support/test'
@@ -130,16 +130,46 @@ test('a full disk keeps what fits and names the space needed', async ({ page, ba
   expect(length).toBeLessThan(12)
 })
 
+/** Keeps the files whose names match from their workers, until `window.letGo()`. */
+const holdCopies = (page, pattern) =>
+  page.evaluate((source) => {
+    const { postMessage } = Worker.prototype
+    const released = new Promise((resolve) => (window.letGo = resolve))
+    Worker.prototype.postMessage = function (message, ...rest) {
+      const post = () => postMessage.call(this, message, ...rest)
+      if (message.name && new RegExp(source).test(message.file.name)) released.then(post)
+      else post()
+    }
+  }, pattern)
+
+test('sound and deleting go on behind a hidden import, and Cancel ends it', async ({ page }) => {
+  const world = createWorld()
+  const board = world.board()
+  world.player(board, world.file('Rain', tone(300, 1)), { loop: true })
+  world.file('Spare', noise(99, 0.2), { keep: true })
+  await seed(page, world, `/board/${board.id}`)
+  await pressAll(page, 'Play Rain', 'Back')
+  await tab(page, 'Library').click()
+  await holdCopies(page, 'Hit [2-9]')
+  await pick(page, 'Add a folder', makePack(hits(9)))
+  await button(page, 'Import').click()
+  await expect(page.getByText('2 of 9 files')).toBeVisible()
+  await pressAll(page, 'Hide', 'Spare', 'Delete file', 'Delete')
+  await expect(page.getByText('Deleted “Spare”.')).toBeVisible()
+  expect(rms(await listen(page, 0.3))).toBeGreaterThan(0.01)
+
+  await pressAll(page, 'Show the import', 'Cancel')
+  await page.evaluate(() => window.letGo())
+  // The four that were under way are finished, and the last three never start.
+  await expect(button(page, '6 added')).toBeVisible()
+  await expect(button(page, '3 left to import')).toBeVisible()
+  expect((await readWhole(page))('SELECT id FROM audio_files')).toHaveLength(7)
+})
+
 test('a kill in mid-import keeps finished files and says what is left', async ({ page }) => {
   await openEmptyBoard(page)
   await pick(page, 'Pick a whole folder', makePack(hits(5)))
-  // The third file never reaches its worker, so the import is cut off at a known point.
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype
-    Worker.prototype.postMessage = function (message, ...rest) {
-      if (message.file?.name !== 'Hit 2.wav') postMessage.call(this, message, ...rest)
-    }
-  })
+  await holdCopies(page, 'Hit 2')
   await button(page, 'Import').click()
   await expect(page.getByText('2 of 5 files')).toBeVisible()
   await page.reload()

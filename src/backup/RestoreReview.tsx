@@ -4,6 +4,7 @@ import { useState } from 'react'
 import type { Catalog } from '@/db/tables'
 import { countText, sizeText } from '@/lib/wording'
 import { storedBytes } from '@/library/usage'
+import { UNPLAYABLE } from '@/platform/decoding'
 import { Button } from '@/ui/Button'
 import { ListRow, RowGroup, ToggleRow } from '@/ui/Rows'
 import { Tray } from '@/ui/Tray'
@@ -29,6 +30,7 @@ export function RestoreReview({ catalog, backup, plan, onClose }: Props) {
   const [boards] = useState(() => boardLines(catalog, backup.tables, plan))
   const { wanted, mended, added } = plan
   const missing = added.audioFiles.filter((file) => file.missing).length
+  const silent = wanted.flatMap(({ codec }) => UNPLAYABLE[codec] ?? [])
   const adds = boards.length + wanted.length > 0
   const mends = mended.length > 0 ? ` · ${mended.length} missing here until now` : ''
 
@@ -58,6 +60,13 @@ export function RestoreReview({ catalog, backup, plan, onClose }: Props) {
               glyph="library-music"
               label={countText(wanted.length, 'audio file')}
               detail={sizeText(storedBytes(wanted)) + mends}
+            />
+          )}
+          {silent.length > 0 && (
+            <ListRow
+              glyph="volume-off"
+              label={`${countText(silent.length, 'file')} will not play here`}
+              detail={`${silent[0]} is kept, and plays on a phone`}
             />
           )}
           {missing > 0 && (

@@ -4,18 +4,31 @@ import Sqlite from 'better-sqlite3'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { readRows, saveOrThrow } from '@/db/catalog'
 import { drop, patch } from '@/db/changes'
+import { playStarted } from '@/playback/live'
+import { beginSession, stopRecording } from '@/sessions/recorder'
 import { act, createWorld, findText, openApp, press, screen } from '@test/app'
 import { campaign, keptRows } from '@test/campaign'
 import { disk } from '@test/native/disk'
+import { outlets } from '@test/native/outlets'
 import { user } from '@test/native/picker'
 import { sqliteDouble } from '@test/native/sqlite'
 import { manifestText } from './manifest'
+
+const madeArchive = () => readFileSync(disk.list('Caches').find((path) => path.endsWith('.zip')))
 
 async function backUp(world) {
   await openApp(world, '/settings')
   await press('Back up everything')
   await findText(/Made a backup with 4 audio files/)
-  return readFileSync(disk.list('Caches').find((path) => path.endsWith('.zip')))
+  return madeArchive()
+}
+
+async function restoreOnEmptyPhone(backup) {
+  screen.unmount()
+  await openApp(createWorld(), '/settings')
+  await offer(backup)
+  await press('Restore')
+  await findText('The backup was restored.')
 }
 
 async function offer(bytes) {
@@ -84,6 +97,37 @@ test('a restore brings back what was deleted, keeps edits, and makes no doubles'
   await press('Done')
 })
 
+test('a board exported in mid-session comes back alone, with that session ended', async () => {
+  await openApp(campaign())
+  const board = named('boards', 'Crypt Campaign')
+  const { id } = named('players', 'Rain')
+  const play = { playerId: id, playlistTrackId: null, soundId: id, soundName: 'Rain' }
+  await act(async () => {
+    await beginSession(board.id, { system: 'coc', systemOtherName: null, title: 'Tonight' })
+    for (const typeName of ['SFX', 'Music'])
+      playStarted.emit({ ...play, typeName, typeColor: '#aabbcc' })
+  })
+  outlets.reset()
+  await press('Options for Crypt Campaign')
+  await press('Export board')
+  await findText(/Made a backup with 3 audio files/)
+  await press('Save again')
+  expect(outlets.shared.map(({ uri }) => /Crypt%20Campaign/.test(uri))).toEqual([true, true])
+  stopRecording()
+
+  await restoreOnEmptyPhone(madeArchive())
+  const { boards, audio_files: files, sessions, play_events: plays, settings } = stored()
+  const tonight = sessions.find(({ title }) => title === 'Tonight')
+  expect(boards.map(({ name }) => name)).toEqual(['Crypt Campaign'])
+  expect(files.map(({ displayName }) => displayName).sort()).toEqual(['Door', 'Lute', 'Rain'])
+  expect(settings).toMatchObject([{ theme: 'dark' }])
+  expect(tonight).toMatchObject({ state: 'ended', playCount: 2, endedAt: tonight.lastAliveAt })
+  const counted = plays.filter(
+    ({ sessionId, at }) => sessionId === tonight.id && at <= tonight.endedAt,
+  )
+  expect(counted).toHaveLength(2)
+})
+
 const versions = readdirSync('test/fixtures').flatMap(
   (name) => /^backup-(\d+)/.exec(name)?.[1] ?? [],
 )
@@ -98,11 +142,7 @@ test.each(versions)(
     await findText('Night City')
     expect(stored()).toMatchObject(keptRows(database))
 
-    screen.unmount()
-    await openApp(createWorld(), '/settings')
-    await offer(backup)
-    await press('Restore')
-    await findText('The backup was restored.')
+    await restoreOnEmptyPhone(backup)
     expect(stored()).toMatchObject(keptRows(database))
   },
 )

@@ -2,8 +2,10 @@
 import { View } from 'react-native'
 import { create, type StoreApi, type UseBoundStore } from 'zustand'
 import { causeText, sizeText } from '@/lib/wording'
+import { isDiskFull } from '@/library/space'
+import type { Watcher } from '@/platform/fileTypes'
 import { keepScreenOn } from '@/platform/screenOn'
-import { NoRoom, type Watcher } from '@/platform/zipTypes'
+import { NoRoom } from '@/platform/zipTypes'
 import { ask } from '@/ui/ask'
 import { Button } from '@/ui/Button'
 import { feel } from '@/ui/feel'
@@ -89,9 +91,6 @@ export async function runJob<Result>(heading: Heading, work: (job: Job) => Promi
     hide()
   }
 }
-
-export const isDiskFull = (error: unknown) =>
-  /quota|ENOSPC|no space left|disk is full|failed to write extracted/i.test(causeText(error))
 
 function failureText(error: unknown) {
   if (error instanceof NoRoom) {

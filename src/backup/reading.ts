@@ -3,6 +3,7 @@
 import { randomUUID } from 'expo-crypto'
 import type { AudioFile } from '@/db/tables'
 import { causeText } from '@/lib/wording'
+import { HEADROOM, isDiskFull } from '@/library/space'
 import { storedBytes } from '@/library/usage'
 import { freeBytes, prepareAudioFolder } from '@/platform/audioFolder'
 import type { SourceFile } from '@/platform/fileTypes'
@@ -10,7 +11,7 @@ import { openZip } from '@/platform/zip'
 import { NoRoom, type OpenZip, type ZipEntry } from '@/platform/zipTypes'
 import { altered, BadBackup, MANIFEST_NAME, type Manifest } from './manifest'
 import { notABackup, parseManifest } from './parsing'
-import { isDiskFull, type Job } from './job'
+import type { Job } from './job'
 
 /** About half a million plays. */
 const LARGEST_MANIFEST = 192 * 2 ** 20
@@ -69,7 +70,7 @@ async function unpack(zip: OpenZip, wantedOf: Wanted, job: Job): Promise<Unpacke
   })
 
   const [needed, free] = [storedBytes([...wanted]), await freeBytes()]
-  if (needed > free) throw new NoRoom(needed, free)
+  if (needed > 0 && needed + HEADROOM > free) throw new NoRoom(needed + HEADROOM, free)
   await prepareAudioFolder()
   await zip.unpack(orders, job.step('Checking the audio', storedBytes(files)))
   return { ...manifest, staged }

@@ -89,5 +89,6 @@ export async function restore(source: SourceFile) {
   } catch (error) {
     tellFailure('This file was not restored', error)
   }
-  await sweepFolder()
+  // Not awaited: it waits for any import, and the next backup should not. Launch sweeps too.
+  sweepFolder().catch(() => undefined)
 }

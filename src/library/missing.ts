@@ -3,9 +3,9 @@ import { soundEngine } from '@/audio/engine'
 import { readRows, save } from '@/db/catalog'
 import { patch } from '@/db/changes'
 import { causeText, countText } from '@/lib/wording'
-import { listStored } from '@/platform/audioFolder'
 import type { SourceFile } from '@/platform/fileTypes'
 import { pickFiles, pickFolder } from '@/platform/pickers'
+import { storedNames } from '@/platform/sourceFiles'
 import { notify, notifyProblem } from '@/ui/notices'
 import { inSheet, readStep, reportStep, storeStep, withSources } from './importing/flow'
 import { reportOf } from './importing/report'
@@ -17,7 +17,7 @@ import { missingFiles } from './usage'
 export async function checkStoredFiles() {
   const before = readRows().audioFiles
   // A folder that cannot be listed says nothing about any file.
-  const listed = await listStored().catch(() => null)
+  const listed = await storedNames(before.size).catch(() => null)
   if (!listed) return
   const stored = new Set(listed)
   const changed = [...before.values()].filter((file) => file.missing === stored.has(file.localUri))

@@ -5,7 +5,8 @@ import { drop } from '@/db/changes'
 import type { AudioFile, Catalog } from '@/db/tables'
 import { fewAtOnce } from '@/lib/pace'
 import { countText, sizeText } from '@/lib/wording'
-import { listStored, removeStored } from '@/platform/audioFolder'
+import { removeStored } from '@/platform/audioFolder'
+import { storedNames } from '@/platform/sourceFiles'
 import { betweenStores } from './storing'
 import { countUses, filesWithIds, playersUsing, storedBytes, tracksUsing } from './usage'
 
@@ -42,38 +43,40 @@ export function freedText(files: readonly AudioFile[]): string {
 export const removeBytes = (names: readonly string[]) =>
   fewAtOnce(names, 4, (name) => removeStored(name).catch(() => undefined))
 
-const deleteChosen = (choose: (catalog: Catalog) => AudioFile[]) =>
-  betweenStores(async () => {
-    let files: AudioFile[] = []
-    const saved = await save((catalog) => {
-      files = choose(catalog)
-      if (files.length === 0) return []
-      const ids = files.map(({ id }) => id)
-      const uses = ids.flatMap((id) => usesOf(catalog, id)).map(({ id }) => id)
-      return [drop('players', uses), drop('tracks', uses), drop('audioFiles', ids)]
-    })
-    if (!saved) return false
-    for (const { id } of files) soundEngine().forget(id)
-    await removeBytes(files.map(({ localUri }) => localUri))
-    return true
+async function deleteChosen(choose: (catalog: Catalog) => AudioFile[]) {
+  let files: AudioFile[] = []
+  const saved = await save((catalog) => {
+    files = choose(catalog)
+    if (files.length === 0) return []
+    const ids = files.map(({ id }) => id)
+    const uses = ids.flatMap((id) => usesOf(catalog, id)).map(({ id }) => id)
+    return [drop('players', uses), drop('tracks', uses), drop('audioFiles', ids)]
   })
+  if (!saved) return false
+  for (const { id } of files) soundEngine().forget(id)
+  await removeBytes(files.map(({ localUri }) => localUri))
+  return true
+}
 
-/** Deletes files with every tile and track that uses them. Resolves to whether it did. */
+/**
+ * Deletes files with every tile and track that uses them, and resolves to whether it did. It does
+ * not wait for an import, which leaves out any of them that it was about to place.
+ */
 export const deleteFiles = (ids: readonly string[]) =>
   deleteChosen((catalog) => filesWithIds(catalog, ids))
 
-/** Deletes those of the files that nothing refers to any more. */
+/** Deletes those of the files that nothing refers to any more. An import may be about to. */
 export async function releaseFiles(fileIds: readonly string[]) {
-  await deleteChosen((catalog) =>
+  const unwanted = (catalog: Catalog) =>
     filesWithIds(catalog, new Set(fileIds)).filter(
       (file) => !file.keep && countUses(catalog, file.id) === 0,
-    ),
-  )
+    )
+  await betweenStores(() => deleteChosen(unwanted))
 }
 
 /** Deletes the bytes that no row names: partial copies, and what a kill cut off from its row. */
 export const sweepFolder = () =>
   betweenStores(async () => {
     const named = new Set(Array.from(readRows().audioFiles.values(), (file) => file.localUri))
-    await removeBytes((await listStored()).filter((name) => !named.has(name)))
+    await removeBytes((await storedNames(named.size)).filter((name) => !named.has(name)))
   })

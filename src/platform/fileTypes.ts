@@ -6,6 +6,25 @@ export interface ByteSource {
   read(position: number, length: number): Promise<Uint8Array>
 }
 
+export interface Watcher {
+  /** The bytes dealt with so far. */
+  onBytes(done: number): void
+  signal: AbortSignal
+}
+
+/** Makes a watcher for each of several files, which all count toward `whole`. */
+export function sharesOf(whole: Watcher): () => Watcher {
+  let sum = 0
+  return () => {
+    let counted = 0
+    const onBytes = (done: number) => {
+      whole.onBytes((sum += done - counted))
+      counted = done
+    }
+    return { signal: whole.signal, onBytes }
+  }
+}
+
 /** An address that a media player can open, until it is released. */
 export interface Loan {
   uri: string
@@ -22,7 +41,7 @@ export interface SourceFile extends ByteSource {
   /** SHA-256, in hex. */
   hash(): Promise<string>
   /** Puts it in the audio folder and resolves to its hash. A failure may leave a partial file. */
-  storeAs(name: string, onBytes: (done: number) => void, signal: AbortSignal): Promise<string>
+  storeAs(name: string, watcher: Watcher): Promise<string>
   lend(): Loan
   /** Deletes a temporary copy that was not stored. */
   discard(): void

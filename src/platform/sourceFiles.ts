@@ -4,7 +4,7 @@ import { Asset } from 'expo-asset'
 import { randomUUID } from 'expo-crypto'
 import { Directory, File, Paths } from 'expo-file-system'
 import { pace } from '@/lib/pace'
-import { audioDirectory, plainPath, storedUri } from './audioFolder'
+import { audioDirectory, listStored, plainPath, storedUri } from './audioFolder'
 import { bytesAt } from './fileBytes'
 import type { SourceFile } from './fileTypes'
 
@@ -24,8 +24,6 @@ export function clearScratch() {
 }
 
 const hashAt = (uri: string) => hash(plainPath(uri), 'sha256')
-
-export const hashStored = (name: string) => hashAt(storedUri(name))
 
 /** Resolves to the address of a copy, or leaves none. */
 async function scratchCopyOf(uri: string) {
@@ -77,7 +75,7 @@ export function sourceAt(address: string, details: Details): SourceFile {
       }
     },
     hash: () => (isDocument() ? hashDocument(uri) : hashAt(uri)),
-    async storeAs(storedName, onBytes) {
+    async storeAs(storedName, { onBytes }) {
       // The native copy reports nothing and cannot be stopped, so watch the file grow.
       const target = new File(audioDirectory(), storedName)
       const watch = setInterval(() => onBytes(target.exists ? target.size : 0), PROGRESS_EVERY_MS)
@@ -86,7 +84,7 @@ export function sourceAt(address: string, details: Details): SourceFile {
       } finally {
         clearInterval(watch)
       }
-      return hashStored(storedName)
+      return hashAt(storedUri(storedName))
     },
     lend: () => ({ uri, release() {} }),
     discard() {
@@ -100,6 +98,9 @@ export async function storedSource(name: string): Promise<SourceFile> {
   if (!new File(storedUri(name)).exists) throw new Error('The stored file is missing.')
   return sourceAt(storedUri(name), { name })
 }
+
+/** What is in the audio folder. A phone lists it off the JS thread, however many it holds. */
+export const storedNames = (_expected: number) => listStored()
 
 export async function bundledSource(module: number, name: string): Promise<SourceFile> {
   const { localUri, uri } = await Asset.fromModule(module).downloadAsync()

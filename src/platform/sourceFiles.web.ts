@@ -1,47 +1,23 @@
 // Reading, hashing and storing files in the browser. Copies run in workers, off the main thread.
 import { Asset } from 'expo-asset'
-import { audioDirectory, storedFile } from './audioFolder.web'
+import { audioDirectory, listStored, storedFile } from './audioFolder.web'
 import { bytesOf } from './blobBytes.web'
-import type { CopyOrder, CopyReport } from './copyWorker.web'
 import type { SourceFile } from './fileTypes'
+import { copyInWorker, listInWorker } from './fileWorkers.web'
 
-const IDLE_WORKER_LIFE_MS = 10_000
+/** Each name costs the page about 40 µs, so beyond this a worker is the cheaper. */
+const MOST_LISTED_ON_PAGE = 500
 
-const idleWorkers: Worker[] = []
-let retirement: ReturnType<typeof setTimeout> | undefined
+export type BrowserSource = SourceFile & { file: File }
 
-function rest(worker: Worker) {
-  idleWorkers.push(worker)
-  clearTimeout(retirement)
-  retirement = setTimeout(
-    () => idleWorkers.splice(0).forEach((idle) => idle.terminate()),
-    IDLE_WORKER_LIFE_MS,
-  )
-}
-
-function inWorker(order: CopyOrder, onBytes?: (done: number) => void, signal?: AbortSignal) {
-  const worker = idleWorkers.pop() ?? new Worker(new URL('./copyWorker', window.location.href))
-  const stop = () => worker.postMessage('stop')
-  signal?.addEventListener('abort', stop)
-  return new Promise<string>((resolve, reject) => {
-    worker.onerror = () => reject(new Error('Part of the app did not load. Reload the page.'))
-    worker.onmessage = ({ data }: MessageEvent<CopyReport>) => {
-      if ('done' in data) return onBytes?.(data.done)
-      rest(worker)
-      if ('hash' in data) resolve(data.hash)
-      else reject(new Error(data.failure))
-    }
-    worker.postMessage(order)
-  }).finally(() => signal?.removeEventListener('abort', stop))
-}
-
-export const sourceOf = (file: File, folder: string | null = null): SourceFile => ({
+export const sourceOf = (file: File, folder: string | null = null): BrowserSource => ({
+  file,
   name: file.name,
   folder,
   temporary: false,
   ...bytesOf(file),
-  hash: () => inWorker({ file }),
-  storeAs: (name, onBytes, signal) => inWorker({ file, name }, onBytes, signal),
+  hash: async () => (await copyInWorker({ file })).hash,
+  storeAs: async (name, watcher) => (await copyInWorker({ file, name }, watcher)).hash,
   lend() {
     const uri = URL.createObjectURL(file)
     return { uri, release: () => URL.revokeObjectURL(uri) }
@@ -51,7 +27,9 @@ export const sourceOf = (file: File, folder: string | null = null): SourceFile =
 
 export const storedSource = async (name: string) => sourceOf(await storedFile(name))
 
-export const hashStored = async (name: string) => (await storedSource(name)).hash()
+/** What is in the audio folder, which is thought to hold about `expected` files. */
+export const storedNames = (expected: number) =>
+  expected > MOST_LISTED_ON_PAGE ? listInWorker() : listStored()
 
 export async function bundledSource(module: number, name: string): Promise<SourceFile> {
   const response = await fetch(Asset.fromModule(module).uri)

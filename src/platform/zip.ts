@@ -5,10 +5,10 @@ import { defaultDatabaseDirectory } from 'expo-sqlite'
 import { cancel, listContents, NO_COMPRESSION, unzip, zip } from 'react-native-zip-archive'
 import { pace } from '@/lib/pace'
 import { plainPath, storedUri } from './audioFolder'
-import type { SourceFile } from './fileTypes'
-import { scratchFile, sourceAt } from './sourceFiles'
-import { NoRoom, wrongSize } from './zipTypes'
-import type { OpenZip, Packing, Unpacking, Watcher, ZipEntry } from './zipTypes'
+import type { SourceFile, Watcher } from './fileTypes'
+import { scratchFile, sourceAt, storedSource } from './sourceFiles'
+import { NoRoom } from './zipTypes'
+import type { HandOver, Inspected, OpenZip, Packing, Unpacking, ZipEntry } from './zipTypes'
 
 const PROGRESS_EVERY_MS = 200
 /** Each call reads the whole index, and each entry waits in the cache until it has been checked. */
@@ -52,7 +52,15 @@ const databaseFiles = (name: string) =>
     .map((each) => new File(`file://${encodeURI(defaultDatabaseDirectory as string)}`, each))
     .filter((file) => file.exists)
 
-export async function saveZip(packing: Packing, watcher: Watcher): Promise<void> {
+/** The share sheet does not say whether anything was chosen. */
+export const AFTER_HAND_OVER = 'It is kept only where you saved or sent it.'
+
+export async function inspectStored(name: string, _watcher: Watcher): Promise<Inspected> {
+  const { size, hash } = await storedSource(name)
+  return { name, size, hash: await hash() }
+}
+
+export async function makeZip(packing: Packing, watcher: Watcher): Promise<HandOver> {
   remove(lastShared)
   const folder = (lastShared = scratchFolder())
   const target = new File(folder, packing.fileName)
@@ -63,7 +71,7 @@ export async function saveZip(packing: Packing, watcher: Watcher): Promise<void>
       file.write(text)
       files.unshift(file)
     }
-    for (const name of packing.audio) {
+    for (const { name } of packing.audio) {
       await pace()
       files.push(new File(storedUri(name)))
     }
@@ -74,7 +82,7 @@ export async function saveZip(packing: Packing, watcher: Watcher): Promise<void>
     remove(folder)
     throw error
   }
-  await shareAsync(target.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' })
+  return () => shareAsync(target.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' })
 }
 
 function inBatches(orders: readonly Unpacking[]) {
@@ -136,7 +144,7 @@ export async function openZip(source: SourceFile, watcher: Watcher): Promise<Ope
   const text = (entry: ZipEntry) =>
     extract([entry.path], (folder) => {
       const file = extracted(folder, entry)
-      if (file.size !== entry.size) throw wrongSize()
+      if (file.size !== entry.size) throw new Error('an entry is not the size that it claims')
       return file.text()
     })
 

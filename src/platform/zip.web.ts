@@ -1,22 +1,26 @@
-// ZIP archives in the browser, streamed a piece at a time.
+// ZIP archives in the browser, whose audio passes through workers and never through the page.
 import {
   BlobReader,
   configure,
   Reader,
   TextReader,
+  TextWriter,
   ZipReader,
   ZipWriter,
   type FileEntry,
 } from '@zip.js/zip.js/lib/zip-core-custom.js'
-import { createSHA256 } from 'hash-wasm'
-import { everyFewAtOnce } from '@/lib/pace'
-import { audioDirectory, storedFile } from './audioFolder.web'
-import { bytesOf } from './blobBytes.web'
-import type { ByteSource, SourceFile } from './fileTypes'
-import { wrongSize } from './zipTypes'
-import type { OpenZip, Packing, Unpacking, Watcher, ZipEntry } from './zipTypes'
+import { everyFewAtOnce, pace } from '@/lib/pace'
+import { storedFile } from './audioFolder.web'
+import { sharesOf, type SourceFile, type Watcher } from './fileTypes'
+import { copyInWorker } from './fileWorkers.web'
+import type { BrowserSource } from './sourceFiles.web'
+import type { HandOver, Inspected, OpenZip, Packing, Unpacking, ZipEntry } from './zipTypes'
 
-configure({ useWebWorkers: false, chunkSize: 2 ** 20 })
+/** zip.js copies every chunk, and larger copies pile up in memory. */
+const CHUNK = 64 * 2 ** 10
+const METHODS = { stored: 0, deflated: 8 }
+
+configure({ useWebWorkers: false, chunkSize: CHUNK })
 
 /** expo-sqlite keeps each file behind a header of this size, which begins with its path. */
 const POOL_HEADER = 4096
@@ -24,8 +28,9 @@ const LINK_LIFE_MS = 60_000
 
 async function databaseFiles(name: string): Promise<[string, Blob][]> {
   const root = await navigator.storage.getDirectory()
+  const pool = await root.getDirectoryHandle('expo-sqlite', { create: true })
   const found: [string, Blob][] = []
-  for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+  for await (const handle of pool.values()) {
     const file = await (handle as FileSystemFileHandle).getFile()
     if (file.size <= POOL_HEADER) continue
     const path = /^\/([\w.-]+)\0/.exec(await file.slice(0, 64).text())?.[1]
@@ -36,9 +41,22 @@ async function databaseFiles(name: string): Promise<[string, Blob][]> {
   return found
 }
 
+/** Stands in for a file whose checksum is known, so that zip.js can count its bytes unread. */
+class Blanks extends Reader<number> {
+  private static readonly chunk = new Uint8Array(CHUNK)
+  constructor(size: number) {
+    super(size)
+    this.size = size
+  }
+  async readUint8Array(position: number, length: number) {
+    await pace()
+    return Blanks.chunk.subarray(0, Math.min(length, this.size - position))
+  }
+}
+
 /**
- * Collects an archive as its headers and references to the stored files. The bytes of a file pass
- * through for their checksum and are dropped, so a backup needs no room in memory or in the quota.
+ * Collects an archive as its headers, with a reference to each stored file in place of its blanks.
+ * So a backup needs no room in memory or in the quota.
  */
 function collector() {
   const parts: BlobPart[] = []
@@ -59,7 +77,14 @@ function collector() {
   return { parts, writable, expect: (file: Blob) => (coming = file) }
 }
 
-export async function saveZip(packing: Packing, { onBytes, signal }: Watcher): Promise<void> {
+export const AFTER_HAND_OVER = 'Delete no audio until it has downloaded.'
+
+export const inspectStored = async (name: string, watcher: Watcher): Promise<Inspected> => ({
+  name,
+  ...(await copyInWorker({ file: await storedFile(name), withCrc: true }, watcher)),
+})
+
+export async function makeZip(packing: Packing, { onBytes, signal }: Watcher): Promise<HandOver> {
   const { parts, writable, expect } = collector()
   const zip = new ZipWriter(writable, { level: 0, signal })
   for (const [name, text] of Object.entries(packing.texts)) {
@@ -69,57 +94,38 @@ export async function saveZip(packing: Packing, { onBytes, signal }: Watcher): P
     await zip.add(name, new BlobReader(blob))
   }
   let done = 0
-  for (const name of packing.audio) {
-    const file = await storedFile(name)
-    expect(file)
-    // In slices: a blob's own stream reads ahead of the checksum without limit.
-    await zip.add(name, new SourceReader(bytesOf(file)), {
-      onprogress: (bytes) => void onBytes(done + bytes),
-    })
-    done += file.size
+  for (const { name, size, crc32 } of packing.audio) {
+    expect(await storedFile(name))
+    const known = { crc32, uncompressedSize: size, compressionMethod: METHODS.stored }
+    const onprogress = (bytes: number) => void onBytes(done + bytes)
+    await zip.add(name, new Blanks(size), { ...known, passThrough: true, onprogress })
+    done += size
   }
   await zip.close()
-  signal.throwIfAborted()
 
-  const href = URL.createObjectURL(new Blob(parts, { type: 'application/zip' }))
-  Object.assign(document.createElement('a'), { href, download: packing.fileName }).click()
-  setTimeout(() => URL.revokeObjectURL(href), LINK_LIFE_MS)
-}
-
-class SourceReader extends Reader<ByteSource> {
-  constructor(private readonly source: ByteSource) {
-    super(source)
-    this.size = source.size
-  }
-  readUint8Array(position: number, length: number) {
-    return this.source.read(position, length)
+  const archive = new Blob(parts, { type: 'application/zip' })
+  return async () => {
+    const href = URL.createObjectURL(archive)
+    Object.assign(document.createElement('a'), { href, download: packing.fileName }).click()
+    setTimeout(() => URL.revokeObjectURL(href), LINK_LIFE_MS)
   }
 }
 
-/** Hands over an entry's bytes, and never more of them than it claims to have. */
-async function readEntry(
-  entry: FileEntry,
-  take: (chunk: Uint8Array<ArrayBuffer>) => unknown,
-  signal?: AbortSignal,
-) {
-  let size = 0
-  const sink = new WritableStream<Uint8Array<ArrayBuffer>>({
-    async write(chunk) {
-      if ((size += chunk.length) > entry.uncompressedSize) throw wrongSize()
-      await take(chunk)
-    },
-  })
-  await entry.getData(sink, { signal })
-  return size
-}
-
-async function openWriter(name: string) {
-  return (await (await audioDirectory()).getFileHandle(name, { create: true })).createWritable()
+/** An entry's bytes as they lie in the archive. */
+async function partOf(archive: Blob, entry: FileEntry) {
+  const { compressionMethod: method, compressedSize, uncompressedSize } = entry
+  if (!Object.values(METHODS).includes(method)) throw new Error('its compression is unusual')
+  // This checks the entry's own header and notes where its bytes start, without reading them.
+  await entry.getData(new WritableStream(), { checkOverlappingEntryOnly: true })
+  const start = entry.localDirectory!.dataOffset
+  const inflatesTo = method === METHODS.deflated ? uncompressedSize : undefined
+  return { file: archive.slice(start, start + compressedSize), inflatesTo }
 }
 
 export async function openZip(source: SourceFile, _watcher: Watcher): Promise<OpenZip> {
+  const { file: archive } = source as BrowserSource
   // The caller judges paths, the same way on every platform.
-  const reader = new ZipReader(new SourceReader(source), { filenameValidation: 'tolerant' })
+  const reader = new ZipReader(new BlobReader(archive), { filenameValidation: 'tolerant' })
   const originals = new Map<ZipEntry, FileEntry>()
   for (const entry of await reader.getEntries()) {
     const { filename: path, uncompressedSize: size, encrypted } = entry
@@ -127,32 +133,17 @@ export async function openZip(source: SourceFile, _watcher: Watcher): Promise<Op
   }
   const original = (entry: ZipEntry) => originals.get(entry) as FileEntry
 
-  async function unpack(orders: readonly Unpacking[], { onBytes, signal }: Watcher) {
-    let done = 0
-    await everyFewAtOnce(orders, 4, async ({ entry, storeAs, check }) => {
-      const hasher = await createSHA256()
-      const writer = storeAs === null ? undefined : await openWriter(storeAs)
-      const take = (chunk: Uint8Array<ArrayBuffer>) => {
-        hasher.update(chunk)
-        onBytes((done += chunk.length))
-        return writer?.write(chunk)
-      }
-      try {
-        const size = await readEntry(original(entry), take, signal)
-        check({ size, hash: hasher.digest() })
-        await writer?.close()
-      } catch (error) {
-        await writer?.abort()
-        throw error
-      }
+  function unpack(orders: readonly Unpacking[], watcher: Watcher) {
+    const nextShare = sharesOf(watcher)
+    return everyFewAtOnce(orders, 4, async ({ entry, storeAs, check }) => {
+      const share = nextShare()
+      const part = await partOf(archive, original(entry))
+      check(await copyInWorker({ ...part, name: storeAs ?? undefined }, share))
+      share.onBytes(entry.size)
     })
   }
 
-  async function text(entry: ZipEntry) {
-    const chunks: BlobPart[] = []
-    await readEntry(original(entry), (chunk) => chunks.push(chunk))
-    return new Blob(chunks).text()
-  }
+  const text = (entry: ZipEntry) => original(entry).getData(new TextWriter())
 
   return { entries: [...originals.keys()], text, unpack, close() {} }
 }

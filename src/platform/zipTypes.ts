@@ -1,18 +1,24 @@
 // What the phone's and the browser's ZIP code have in common.
+import type { Watcher } from './fileTypes'
 
-export interface Watcher {
-  /** The bytes dealt with so far. */
-  onBytes(done: number): void
-  signal: AbortSignal
+/** A file in the audio folder, as it is now. */
+export interface Inspected {
+  name: string
+  hash: string
+  size: number
+  /** Absent on a phone, whose ZIP library works it out. */
+  crc32?: number
 }
+
+/** Offers a finished archive to the user, as often as it is called. */
+export type HandOver = () => Promise<void>
 
 /** What goes into an archive, all of it at the top level. */
 export interface Packing {
   fileName: string
   /** Text files, by name. */
   texts: Record<string, string>
-  /** Names in the audio folder. */
-  audio: readonly string[]
+  audio: readonly Inspected[]
   /** A database whose files are copied as they lie, journal included. */
   database?: string
 }
@@ -41,8 +47,6 @@ export interface OpenZip {
   unpack(orders: readonly Unpacking[], watcher: Watcher): Promise<void>
   close(): void
 }
-
-export const wrongSize = () => new Error('an entry is not the size that it claims')
 
 export class NoRoom extends Error {
   constructor(

@@ -1,13 +1,10 @@
 // Copies one file into the audio folder, leaving nothing behind if that fails.
 import { randomUUID } from 'expo-crypto'
 import type { AudioFile } from '@/db/tables'
-import { causeText, sizeText } from '@/lib/wording'
+import type { Watcher } from '@/platform/fileTypes'
 import { removeBytes } from '../release'
 import type { Candidate } from './examine'
 import type { Choice } from './placing'
-
-/** Left free, so that the database can still record what was copied. */
-export const HEADROOM = 4 * 2 ** 20
 
 export interface Job extends Candidate {
   choice: Choice
@@ -15,16 +12,10 @@ export interface Job extends Candidate {
   replaces?: AudioFile
 }
 
-export const isDiskFull = (error: unknown) =>
-  /disk is full|ENOSPC|no space|enough space|quota|disk I\/O/i.test(causeText(error))
-
-export const spaceText = (bytes: number) => `Not enough space: ${sizeText(bytes)} needed.`
-
 /** Resolves to the row for the copy, which is not yet saved. */
 export async function copyIn(
   { source, extension, facts, choice }: Job,
-  onBytes: (done: number) => void,
-  signal: AbortSignal,
+  watcher: Watcher,
 ): Promise<AudioFile> {
   const id = randomUUID()
   const localUri = `${id}.${extension}`
@@ -33,7 +24,7 @@ export async function copyIn(
       ...facts,
       id,
       localUri,
-      hash: await source.storeAs(localUri, onBytes, signal),
+      hash: await source.storeAs(localUri, watcher),
       displayName: choice.name,
       sourceName: source.name.normalize('NFC'),
       sourceFolder: source.folder?.normalize('NFC') ?? null,

@@ -14,8 +14,8 @@ import { pickFiles, pickFolder } from '@/platform/pickers'
 import { storedSource } from '@/platform/sourceFiles'
 import { measure } from '../measuring'
 import { checkStoredFiles } from '../missing'
-import { filesFreedBy, releaseFiles, sweepFolder } from '../release'
-import { HEADROOM } from './copying'
+import { deleteFiles, filesFreedBy, releaseFiles, sweepFolder } from '../release'
+import { HEADROOM } from '../space'
 import { examine, LARGEST_FILE } from './examine'
 import { readPending } from './journal'
 import { storeAll } from './pipeline'
@@ -188,6 +188,18 @@ test('a sweep waits for an import, whose files have no rows yet', async () => {
   await importPack()
   await Promise.all(sweeps)
   expect(files()).toHaveLength(3)
+  expectNoOrphans()
+})
+
+test('a delete does not wait for an import, which leaves that file out', async () => {
+  makePack(1)
+  await importPack()
+  const [first] = files()
+  makePack(3)
+  let deleted
+  const onProgress = () => (disk.midCopy = () => (deleted ??= deleteFiles([first.id])))
+  expect((await importPack({ onProgress })).headings).toEqual(['2 added', '1 refused'])
+  expect(tileNames()).toEqual(hits(2, 3))
   expectNoOrphans()
 })
 

@@ -6,8 +6,9 @@ import { fewAtOnce } from '@/lib/pace'
 import { freeBytes, prepareAudioFolder } from '@/platform/audioFolder'
 import { pathOf } from '../naming'
 import { removeBytes } from '../release'
+import { HEADROOM, isDiskFull } from '../space'
 import { whileStoring } from '../storing'
-import { copyIn, HEADROOM, isDiskFull, type Job } from './copying'
+import { copyIn, type Job } from './copying'
 import { bytesNeeded } from './examine'
 import { notePending } from './journal'
 import { mergeInto, restoreFrom } from './mending'
@@ -43,7 +44,7 @@ async function bringIn(
   if (file && !file.missing && !lost) return { file, kind: 'present' }
   if (!file || file.missing) {
     const copied = await copy()
-    const owner = file ?? lost
+    const owner = latest(file) ?? latest(lost)
     if (!owner) return { file: copied, kind: 'added' }
     file = await restoreFrom(copied, owner).finally(() => removeBytes([copied.localUri]))
   }
@@ -96,7 +97,7 @@ async function run(jobs: readonly Job[], options: RunOptions): Promise<Outcome[]
       const needed = bytesNeeded([job])
       if (needed > Math.max(0, room)) throw new Error('The disk is full.')
       room -= needed
-      return copyIn(job, onBytes, signal).catch((error: unknown) => {
+      return copyIn(job, { onBytes, signal }).catch((error: unknown) => {
         // Browsers overstate the free space; further copies would take what the rows need.
         if (isDiskFull(error)) room = 0
         throw error

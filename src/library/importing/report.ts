@@ -1,7 +1,8 @@
 // How an import ended, in words.
 import { countText, numberText, sizeText } from '@/lib/wording'
 import { pathOf } from '../naming'
-import { spaceText, type Job } from './copying'
+import { spaceText } from '../space'
+import type { Job } from './copying'
 import type { Refused } from './examine'
 import type { Outcome } from './saving'
 

@@ -4,8 +4,8 @@ import { put } from '@/db/changes'
 import type { AudioFile } from '@/db/tables'
 import { causeText } from '@/lib/wording'
 import { removeBytes } from '../release'
+import { isDiskFull } from '../space'
 import { filesByHash } from '../usage'
-import { isDiskFull } from './copying'
 import { noteFinished } from './journal'
 import { place, type Destination, type Placement } from './placing'
 
@@ -29,15 +29,19 @@ export const failure = (error: unknown): Outcome =>
     ? { kind: 'noSpace' }
     : { kind: 'refused', reason: `It could not be stored: ${causeText(error)}` }
 
+const DELETED: Outcome = { kind: 'refused', reason: 'It was deleted during the import.' }
+
 const copiesIn = (batch: readonly Ready[]) =>
   batch.filter(({ kind }) => kind === 'added').map(({ file }) => file)
 
+/** Resolves to those that were saved: all but any whose stored file has been deleted meanwhile. */
 async function saveTogether(batch: readonly Ready[], to: Destination | undefined) {
   let saved: Ready[] = []
   let added = new Set<Placement>()
   await saveOrThrow((catalog) => {
     const known = filesByHash(catalog)
-    saved = batch.map((ready) => {
+    const isThere = ({ kind, file }: Ready) => kind === 'added' || catalog.audioFiles.has(file.id)
+    saved = batch.filter(isThere).map((ready) => {
       const twin = ready.kind === 'added' && known.get(ready.file.hash)
       if (twin) return { ...ready, file: twin, kind: 'present' }
       known.set(ready.file.hash, ready.file)
@@ -56,7 +60,7 @@ async function saveTogether(batch: readonly Ready[], to: Destination | undefined
 
 /** Says what became of each file, by its job. A copy that gets no row is deleted. */
 export async function saveBatch(ready: readonly Ready[], to: Destination | undefined) {
-  const outcomes = new Map<number, Outcome>()
+  const outcomes = new Map(ready.map(({ index }) => [index, DELETED]))
   const batch = [...ready]
   while (batch.length > 0) {
     try {
