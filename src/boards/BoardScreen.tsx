@@ -8,20 +8,19 @@ import { playersOf, typesOf } from '@/db/select'
 import { addToBoard } from '@/library/adding'
 import { MIXER_PANEL_WIDTH, MixerPanel } from '@/playback/Mixer'
 import { PlaylistStrip } from '@/playlists/PlaylistStrip'
-import { askToSaveScene } from '@/scenes/sceneActions'
 import { SceneStrip } from '@/scenes/SceneStrip'
 import { hueFor } from '@/ui/Artwork'
-import { showMenu } from '@/ui/ask'
-import { Blank } from '@/ui/Blank'
 import { Button, GlyphButton } from '@/ui/Button'
 import { SearchBox } from '@/ui/Field'
 import { Gone } from '@/ui/Gone'
-import { leaveFor, Page } from '@/ui/Page'
+import { Page } from '@/ui/Page'
 import { space } from '@/ui/tokens'
-import { useWidthClass } from '@/ui/width'
-import { boardMenuEntries, type NamedBoard } from './boardActions'
+import { useShortWindow, useWidthClass } from '@/ui/width'
+import type { NamedBoard } from './boardActions'
+import { showBoardMenu } from './boardMenu'
 import { renderBoardTile } from './BoardTile'
 import { visibleTiles, type TileFilter } from './filter'
+import { NoMatches, NoSounds } from './NoTiles'
 import { select, useSelection } from './selection'
 import { SelectionBar } from './SelectionBar'
 import { moveVisibleTile } from './tileActions'
@@ -39,31 +38,10 @@ export function BoardScreen() {
   )
 }
 
-const showBoardMenu = (board: NamedBoard, hasTiles: boolean) =>
-  showMenu({ overline: 'Soundboard', title: board.name }, [
-    {
-      label: 'Add a folder',
-      glyph: 'create-new-folder',
-      run: () => addToBoard(board.id, 'folder'),
-    },
-    {
-      label: 'Add from Library',
-      glyph: 'library-music',
-      run: () => addToBoard(board.id, 'library'),
-    },
-    hasTiles && { label: 'Select players', glyph: 'checklist', run: () => select([]) },
-    { label: 'Save scene', glyph: 'bookmark-add', run: () => askToSaveScene(board.id) },
-    { label: 'Sound Types', glyph: 'palette', run: () => router.push(`/board/${board.id}/types`) },
-    {
-      label: 'Session history',
-      glyph: 'history',
-      run: () => router.push(`/board/${board.id}/sessions`),
-    },
-    ...boardMenuEntries(board, () => leaveFor('/')),
-  ])
-
 function Board({ id, name }: NamedBoard) {
-  const wide = useWidthClass() === 'wide'
+  // On its side, a phone has the playlists in its header and the scenes beside the types.
+  const short = useShortWindow()
+  const withMixer = useWidthClass() === 'wide' && !short
   const insets = useSafeAreaInsets()
   const width = useWindowDimensions().width - insets.left - insets.right
   const selected = useSelection()
@@ -86,16 +64,20 @@ function Board({ id, name }: NamedBoard) {
     setChosenType(undefined)
   }
 
+  const searchBox = query !== null && (
+    <View style={styles.search}>
+      <SearchBox autoFocus label="Search this board" value={query} onChangeText={setQuery} />
+    </View>
+  )
+
   const actions = selected ? (
     <Button kind="quiet" label="Cancel selecting" text="Cancel" onPress={() => select(null)} />
   ) : (
     <>
-      {hasTiles && (
-        <GlyphButton
-          label={query === null ? 'Search' : 'Close search'}
-          glyph={query === null ? 'search' : 'search-off'}
-          onPress={() => setQuery(query === null ? '' : null)}
-        />
+      {short && (
+        <View style={styles.inHeader}>
+          <PlaylistStrip boardId={id} />
+        </View>
       )}
       <GlyphButton label="Add files" glyph="library-add" onPress={() => addToBoard(id, 'files')} />
       <GlyphButton
@@ -121,68 +103,53 @@ function Board({ id, name }: NamedBoard) {
       hue={hueFor(id)}
       actions={actions}
     >
-      <PlaylistStrip boardId={id} />
+      {!short && <PlaylistStrip boardId={id} />}
       <View style={styles.panes}>
-        <View style={styles.tiles}>
-          {query !== null && (
-            <View style={styles.search}>
-              <SearchBox
-                autoFocus
-                label="Search this board"
-                value={query}
-                onChangeText={setQuery}
+        <View style={styles.rest}>
+          <View style={styles.filters}>
+            <View style={styles.rest}>
+              <TypeChips
+                boardId={id}
+                types={types}
+                anyUntyped={anyUntyped}
+                chosen={filter.typeId}
+                onChoose={setChosenType}
               />
             </View>
-          )}
-          <TypeChips
-            boardId={id}
-            types={types}
-            anyUntyped={anyUntyped}
-            chosen={filter.typeId}
-            onChoose={setChosenType}
-          />
+            {short && (
+              <View style={styles.scenes}>
+                {query === null ? <SceneStrip boardId={id} /> : searchBox}
+              </View>
+            )}
+            {hasTiles && (
+              <GlyphButton
+                label={query === null ? 'Search' : 'Close search'}
+                glyph={query === null ? 'search' : 'search-off'}
+                onPress={() => setQuery(query === null ? '' : null)}
+              />
+            )}
+          </View>
+          {!short && searchBox}
           {ids.length > 0 ? (
             <TileGrid
               key={`${filter.typeId} ${filter.query}`}
               ids={ids}
-              width={wide ? width - MIXER_PANEL_WIDTH : width}
+              width={withMixer ? width - MIXER_PANEL_WIDTH : width}
               renderCell={renderBoardTile}
               onMove={(playerId, to) => moveVisibleTile(id, ids, playerId, to)}
             />
           ) : hasTiles ? (
-            <Blank
-              glyph="search-off"
-              title="No players match"
-              message="Try another type or other words."
-            >
-              <Button label="Show every player" onPress={clearFilter} />
-            </Blank>
+            <NoMatches onClear={clearFilter} />
           ) : (
-            <Blank
-              glyph="graphic-eq"
-              title="No sounds yet"
-              message="Each file becomes a tile. MP3, M4A, WAV, Ogg and FLAC all play, and stay on this device."
-            >
-              <Button
-                kind="main"
-                glyph="library-add"
-                label="Pick audio files"
-                onPress={() => addToBoard(id, 'files')}
-              />
-              <Button
-                glyph="create-new-folder"
-                label="Pick a whole folder"
-                onPress={() => addToBoard(id, 'folder')}
-              />
-            </Blank>
+            <NoSounds boardId={id} />
           )}
           {selected ? (
             <SelectionBar boardId={id} selected={selected} visible={ids} />
           ) : (
-            <SceneStrip boardId={id} />
+            !short && <SceneStrip boardId={id} />
           )}
         </View>
-        {wide && <MixerPanel />}
+        {withMixer && <MixerPanel />}
       </View>
     </Page>
   )
@@ -190,6 +157,9 @@ function Board({ id, name }: NamedBoard) {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, minHeight: 0, flexDirection: 'row' },
-  tiles: { flex: 1, minWidth: 0 },
-  search: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  rest: { flex: 1, minWidth: 0 },
+  inHeader: { flex: 2.4, minWidth: 0 },
+  filters: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  scenes: { maxWidth: '45%' },
+  search: { paddingHorizontal: space.lg },
 })

@@ -3,42 +3,27 @@ import { View } from 'react-native'
 import { blend, legibleOn, tint } from '@/lib/colors'
 import { lengthText } from '@/lib/wording'
 import { tapMeans, type Send } from '@/playback/commands'
-import type { PlayState } from '@/playback/live'
 import { GlyphButton } from '@/ui/Button'
 import type { MoveProps } from '@/ui/DragGrid'
 import { Fader } from '@/ui/Fader'
 import { feel } from '@/ui/feel'
-import { Glyph, type GlyphName } from '@/ui/Glyph'
+import { Glyph } from '@/ui/Glyph'
 import { themed, usePaint } from '@/ui/paint'
 import { Press } from '@/ui/Press'
-import { corner, FACES, space, THUMB } from '@/ui/tokens'
+import { corner, space, THUMB } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
-import { Waveform } from '@/ui/Waveform'
-import { TimeLeft, Veil } from './TileProgress'
-
-export interface TileView {
-  id: string
-  name: string
-  state: PlayState
-  volume: number
-  loop: boolean
-  restartOnTap: boolean
-  missing: boolean
-  typeName: string
-  color: string
-  /** The name of its own room. */
-  room?: string | null
-  durationMs?: number
-  waveform?: string | null
-}
+import { useShortWindow } from '@/ui/width'
+import { kindText, TileFace } from './TileFace'
+import type { Progress } from './TileProgress'
+import type { TileView } from './tileView'
 
 interface Props {
   tile: TileView
   width: number
   move: MoveProps
   send: Send
-  /** Given once the sound has begun. `serial` changes when it begins again. */
-  progress?: { serial: number; readPositionMs: () => number }
+  /** Given once the sound has begun. */
+  progress?: Progress
   onTouch?: () => void
   onEdit?: () => void
   onRelink?: () => void
@@ -46,20 +31,16 @@ interface Props {
   selection?: { selected: boolean; toggle: () => void }
 }
 
-const DISC = 32
-const WAVE_HEIGHT = 24
-
 export function Tile(props: Props) {
   const { tile, width, move, send, progress, onTouch, onEdit, onRelink, selection } = props
   const { id: playerId, name, missing, durationMs } = tile
   const styles = useStyles()
   const paint = usePaint()
+  const low = useShortWindow()
   const live = tile.state !== 'stopped'
-  const paused = tile.state === 'paused'
   const restarts = live && tile.restartOnTap
   const color = missing ? paint.muted : legibleOn(paint.card, tile.color, 3)
   const ground = live ? blend(paint.card, tile.color, 0.14) : missing ? paint.page : paint.card
-  const timing = progress && durationMs ? { ...progress, durationMs, paused } : undefined
 
   const fire = (t: 'play' | 'stop') => {
     send({ t, playerId })
@@ -77,8 +58,11 @@ export function Tile(props: Props) {
         onPress: () => fire(tapMeans(tile.state, tile.restartOnTap)),
         onPressIn: onTouch,
       }
-  const glyph: GlyphName = missing ? 'link-off' : paused ? 'pause' : live ? 'stop' : 'play-arrow'
-  const kind = missing ? 'File missing' : (tile.room ?? tile.typeName)
+  const details = [
+    kindText(tile),
+    tile.loop && 'loops',
+    !missing && durationMs && lengthText(durationMs),
+  ]
 
   return (
     <View
@@ -92,45 +76,10 @@ export function Tile(props: Props) {
       <Press
         {...move}
         {...main}
-        accessibilityHint={`${kind}${tile.loop ? ', loops' : ''}`}
-        style={styles.face}
+        accessibilityHint={details.filter(Boolean).join(', ')}
+        style={[styles.face, low && styles.lowFace]}
       >
-        <Txt kind="label" tone={missing ? 'muted' : 'ink'} lines={2} style={styles.name}>
-          {name}
-        </Txt>
-        <View style={styles.middle}>
-          <View style={styles.wave}>
-            <Waveform
-              waveform={tile.waveform ?? null}
-              color={live ? color : blend(ground, color, 0.55)}
-              width={width - DISC - 3 * space.md}
-              height={WAVE_HEIGHT}
-            />
-            {timing && (
-              <Veil
-                key={`${timing.serial} ${tile.loop}`}
-                {...timing}
-                loop={tile.loop}
-                color={ground}
-              />
-            )}
-          </View>
-          <View style={[styles.disc, { backgroundColor: live ? color : tint(color, 0.16) }]}>
-            <Glyph name={glyph} size={20} color={live ? paint.card : color} />
-          </View>
-        </View>
-        <View style={styles.facts}>
-          {tile.loop && <Glyph name="repeat" size={13} tone={live ? 'ink' : 'muted'} />}
-          {!!tile.room && <Glyph name="surround-sound" size={13} tone="muted" />}
-          <Txt kind="caption" tone={live ? 'ink' : 'muted'} lines={1} style={styles.kind}>
-            {kind}
-          </Txt>
-          {!!durationMs && !missing && (
-            <Txt kind="caption" tone={live ? 'ink' : 'muted'} style={styles.time}>
-              {timing ? <TimeLeft {...timing} /> : lengthText(durationMs)}
-            </Txt>
-          )}
-        </View>
+        <TileFace {...{ tile, width, low, color, ground, progress }} />
         {selection && (
           <View style={styles.tick}>
             <Glyph
@@ -141,7 +90,11 @@ export function Tile(props: Props) {
         )}
       </Press>
       {restarts && !selection && (
-        <Press label={`Stop ${name}`} style={styles.overDisc} onPress={() => fire('stop')} />
+        <Press
+          label={`Stop ${name}`}
+          style={[styles.overDisc, low ? styles.left : styles.right]}
+          onPress={() => fire('stop')}
+        />
       )}
       {onEdit && !selection && (
         <GlyphButton
@@ -177,25 +130,10 @@ const useStyles = themed((paint) => ({
   tile: { flex: 1, borderRadius: corner.card, borderWidth: 1 },
   missing: { borderStyle: 'dashed', borderColor: paint.muted },
   face: { flex: 1, paddingTop: 10, paddingHorizontal: space.md, borderRadius: corner.card },
-  name: { flex: 1, marginRight: 24 },
-  middle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  wave: { overflow: 'hidden' },
-  facts: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-    marginTop: 2,
-  },
-  kind: { flex: 1 },
-  time: { fontFamily: FACES.mono },
-  disc: {
-    width: DISC,
-    height: DISC,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.pill,
-  },
-  overDisc: { position: 'absolute', right: 0, bottom: THUMB, width: 52, height: THUMB },
+  lowFace: { paddingTop: 6, paddingLeft: 48 },
+  overDisc: { position: 'absolute', bottom: THUMB, width: 48, height: THUMB },
+  left: { left: 0 },
+  right: { right: 0 },
   edit: { position: 'absolute', top: -2, right: -2 },
   tick: { position: 'absolute', top: space.sm, right: space.sm },
   fader: { marginHorizontal: 10 },

@@ -1,7 +1,8 @@
 import { within } from '@/lib/numbers'
 import { DragGrid, type RenderCell } from '@/ui/DragGrid'
 import { space, THUMB } from '@/ui/tokens'
-import { useTextScale } from '@/ui/width'
+import { useShortWindow, useTextScale } from '@/ui/width'
+import { faceHeight } from './TileFace'
 
 const LEAST_TILE_WIDTH = 170
 
@@ -15,14 +16,15 @@ interface Props {
 
 /** Tiles in as many columns as fit, with everything above their sliders a handle for dragging. */
 export function TileGrid(props: Props) {
-  const faceHeight = Math.ceil(46 + 50 * useTextScale())
+  const textScale = useTextScale()
+  const face = faceHeight(useShortWindow(), textScale)
   return (
     <DragGrid
       {...props}
-      columns={within(Math.floor((props.width - space.lg) / LEAST_TILE_WIDTH), 2, 6)}
+      columns={within(Math.floor((props.width - space.lg) / (LEAST_TILE_WIDTH * textScale)), 2, 6)}
       gap={10}
-      cellHeight={faceHeight + THUMB}
-      gripHeight={faceHeight}
+      cellHeight={face + THUMB}
+      gripHeight={face}
     />
   )
 }

@@ -5,10 +5,15 @@ import { clockText } from '@/lib/wording'
 import { MovingView, slideOut } from '@/platform/moving'
 import { useTick } from '@/ui/useTick'
 
-interface Props {
+export interface Progress {
+  /** Changes when the sound begins again. */
+  serial: number
+  readPositionMs: () => number
+}
+
+interface Props extends Progress {
   durationMs: number
   paused: boolean
-  readPositionMs: () => number
 }
 
 /** Dims the waveform, and slides off it as the sound plays. Key it to restart it. */

@@ -3,7 +3,22 @@ import type { Catalog, SoundPlayer } from '@/db/tables'
 import { roomName } from '@/effects/presets'
 import { UNTYPED } from '@/lib/colors'
 import type { PlayState } from '@/playback/live'
-import type { TileView } from './Tile'
+
+export interface TileView {
+  id: string
+  name: string
+  state: PlayState
+  volume: number
+  loop: boolean
+  restartOnTap: boolean
+  missing: boolean
+  typeName: string
+  color: string
+  /** The name of its own room. */
+  room?: string | null
+  durationMs?: number
+  waveform?: string | null
+}
 
 /** All that a tile shows, gathered from its rows. */
 export function tileView(catalog: Catalog, player: SoundPlayer, state: PlayState): TileView {

@@ -1,7 +1,7 @@
 // A pressable that shows more than its name. In a browser, all the text inside a button counts as
 // its label, which its name must contain. So the button is an empty layer under what is shown,
 // touches pass through to it, and a screen reader hears the details once, as its description.
-import type { ReactNode } from 'react'
+import type { MouseEvent, ReactNode } from 'react'
 import { Pressable, StyleSheet, View, type PressableProps, type ViewProps } from 'react-native'
 
 type Props = Omit<PressableProps, 'children'> & Pick<ViewProps, 'style'> & { children?: ReactNode }
@@ -24,5 +24,9 @@ export function HintedPressable({ accessibilityHint = '', style, children, ...re
     </View>
   )
 }
+
+export const tipProps = (name: string): object => ({
+  onMouseEnter: ({ currentTarget }: MouseEvent<HTMLElement>) => (currentTarget.title = name),
+})
 
 const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, borderRadius: 'inherit' } })

@@ -23,7 +23,7 @@ export { Fragment as AboveTrays } from 'react'
 
 export interface TrayFrameProps {
   label: string
-  colors: { sheet: string; muted: string; scrim: string }
+  colors: { sheet: string; muted: string; scrim: string; hairline: string }
   /** A fixed tall frame whose content scrolls by itself, as a long list does. */
   tall?: boolean
   onClose: () => void

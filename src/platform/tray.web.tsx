@@ -58,7 +58,7 @@ export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameP
             arrival,
             floating && styles.floating,
             tall && styles.tall,
-            { backgroundColor: colors.sheet },
+            { backgroundColor: colors.sheet, borderColor: colors.hairline },
           ]}
         >
           {tall ? children : <ScrollView>{children}</ScrollView>}
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
   },
-  floating: { borderRadius: 20 },
+  floating: { borderRadius: 20, borderWidth: 1, overflow: 'hidden' },
   tall: { height: '88%' },
   above: { position: 'absolute', left: 0, right: 0, bottom: 0, zIndex: 10_000 },
 })

@@ -11,11 +11,14 @@ import { themed, usePaint } from '@/ui/paint'
 import { Press } from '@/ui/Press'
 import { corner, space, THUMB } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
+import { useTextScale } from '@/ui/width'
 import { useLive } from './live'
 import { openMixer } from './Mixer'
 import { send } from './send'
 import { colorOf, playingTileIds, trackName } from './sounds'
 import { setHeld } from './voices'
+
+const ONE_LINE = { lines: 1, maxFontSizeMultiplier: 1.2 }
 
 function Summary() {
   const styles = useStyles()
@@ -59,10 +62,10 @@ function Summary() {
         />
       </View>
       <View style={styles.words}>
-        <Txt kind="label" tone={title ? 'ink' : 'muted'} lines={1}>
+        <Txt kind="label" tone={title ? 'ink' : 'muted'} {...ONE_LINE}>
           {title ?? 'Nothing playing'}
         </Txt>
-        <Txt kind="caption" tone="muted" lines={1}>
+        <Txt kind="caption" tone="muted" {...ONE_LINE}>
           {detail ?? 'Open the mixer'}
         </Txt>
       </View>
@@ -72,7 +75,7 @@ function Summary() {
 
 function Transport() {
   const state = useLive(({ playlist }) => playlist?.state)
-  const roomy = useWindowDimensions().width >= 360
+  const roomy = useWindowDimensions().width / useTextScale() >= 360
   if (!state) return null
   const playing = state === 'playing'
   return (

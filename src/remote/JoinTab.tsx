@@ -92,5 +92,5 @@ export function JoinTab() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
   address: { flex: 2, minWidth: 0 },
-  port: { flex: 1, minWidth: 0 },
+  port: { flex: 1, minWidth: 104 },
 })

@@ -1,6 +1,7 @@
 // A tile of the host's board.
 import { useShallow } from 'zustand/react/shallow'
-import { Tile, type TileView } from '@/boards/Tile'
+import { Tile } from '@/boards/Tile'
+import type { TileView } from '@/boards/tileView'
 import { roomName } from '@/effects/presets'
 import { UNTYPED } from '@/lib/colors'
 import type { RenderCell } from '@/ui/DragGrid'

@@ -1,6 +1,6 @@
 // What stays under the thumb: the dock, and beneath it the tab bar or the board's own bar.
 import { usePathname } from 'expo-router'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCatalog } from '@/db/catalog'
 import { EffectsControl } from '@/effects/EffectsControl'
@@ -11,13 +11,13 @@ import { RecordingBadge } from '@/sessions/RecordingBadge'
 import { recordingOf } from '@/sessions/select'
 import { SessionControl } from '@/sessions/SessionControl'
 import { themed } from '@/ui/paint'
+import { useShortWindow } from '@/ui/width'
 import { TabBar, TABS } from './TabBar'
 
 export function Footing() {
   const path = usePathname()
   const styles = useStyles()
-  // A phone on its side has no height to spare.
-  const short = useWindowDimensions().height < 500
+  const short = useShortWindow()
   const part = short && styles.half
   const { bottom, left, right } = useSafeAreaInsets()
   const boardId = useCatalog(({ boards }) => boards.get(path.replace('/board/', ''))?.id)

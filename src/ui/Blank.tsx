@@ -5,6 +5,7 @@ import { Glyph, type GlyphName } from './Glyph'
 import { themed, usePaint } from './paint'
 import { space } from './tokens'
 import { Txt } from './Txt'
+import { useShortWindow } from './width'
 
 interface Props {
   glyph: GlyphName
@@ -17,20 +18,23 @@ interface Props {
 
 export function Blank({ glyph, title, message, children }: Props) {
   const styles = useStyles()
+  const short = useShortWindow()
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-      <View style={styles.ring}>
-        <View style={styles.disc}>
-          <Glyph name={glyph} size={32} tone="accentInk" />
+      {!short && (
+        <View style={styles.ring}>
+          <View style={styles.disc}>
+            <Glyph name={glyph} size={32} tone="accentInk" />
+          </View>
         </View>
-      </View>
+      )}
       <Txt kind="title" role="heading" aria-level={2} style={styles.text}>
         {title}
       </Txt>
       <Txt kind="meta" tone="muted" style={styles.text}>
         {message}
       </Txt>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, short && styles.inRow]}>{children}</View>
     </ScrollView>
   )
 }
@@ -64,5 +68,6 @@ const useStyles = themed((paint) => ({
   },
   disc: { padding: 20, borderRadius: 50, backgroundColor: paint.wash },
   text: { maxWidth: 320, textAlign: 'center' },
+  inRow: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   actions: { width: '100%', maxWidth: 300, gap: space.sm, marginTop: space.md },
 }))

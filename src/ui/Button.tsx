@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { recoverFocus } from '@/platform/focus'
+import { tipProps } from '@/platform/hint'
 import { Glyph, type GlyphName } from './Glyph'
 import { themed, usePaint } from './paint'
 import { Press, type PressProps } from './Press'
@@ -54,7 +55,11 @@ interface GlyphButtonProps extends PressProps {
 export function GlyphButton({ glyph, tone, size, filled, style, ...rest }: GlyphButtonProps) {
   const styles = useStyles()
   return (
-    <Press {...rest} style={[styles.round, filled && styles.plain, style]}>
+    <Press
+      {...rest}
+      {...tipProps(rest.label)}
+      style={[styles.round, filled && styles.plain, style]}
+    >
       <Glyph name={glyph} tone={tone} size={size} />
     </Press>
   )

@@ -59,7 +59,7 @@ export function SearchBox(props: InputProps) {
         autoCapitalize="none"
         returnKeyType="search"
         {...props}
-        style={styles.searchInput}
+        style={[styles.searchInput, props.value !== '' && styles.clearable]}
       />
       <View style={styles.lens}>
         <Glyph name="search" size={20} tone="muted" />
@@ -93,7 +93,8 @@ const useStyles = themed((paint) => ({
   },
   wrong: { borderColor: paint.danger },
   search: { justifyContent: 'center' },
-  searchInput: { minHeight: THUMB, paddingHorizontal: 42, borderRadius: THUMB / 2 },
+  searchInput: { minHeight: THUMB, paddingLeft: 42, borderRadius: THUMB / 2 },
+  clearable: { paddingRight: THUMB },
   lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }))

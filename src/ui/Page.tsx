@@ -11,6 +11,7 @@ import { useCalm } from './motion'
 import { themed } from './paint'
 import { space } from './tokens'
 import { Txt } from './Txt'
+import { useShortWindow } from './width'
 
 /** Goes back; after a reload there is no history, so it goes to `parent`. */
 export const leaveFor = (parent: Href) =>
@@ -37,6 +38,7 @@ export function Page(props: PageProps) {
   const styles = useStyles()
   const { top, left, right } = useSafeAreaInsets()
   const calm = useCalm()
+  const short = useShortWindow()
   useFocusEffect(focusScreen)
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -49,7 +51,7 @@ export function Page(props: PageProps) {
           { paddingTop: top, paddingLeft: left, paddingRight: right },
         ]}
       >
-        <View style={[styles.header, !!parent && styles.headerWithBack]}>
+        <View style={[styles.header, !!parent && styles.headerWithBack, short && styles.low]}>
           {parent && (
             <GlyphButton label="Back" glyph="arrow-back" onPress={() => leaveFor(parent)} />
           )}
@@ -57,14 +59,20 @@ export function Page(props: PageProps) {
             <Txt kind="overline" tone="gold" lines={1}>
               {overline}
             </Txt>
-            <Txt kind={parent ? 'title' : 'hero'} role="heading" aria-level={1} lines={1}>
+            <Txt
+              kind={parent ? 'title' : 'hero'}
+              role="heading"
+              aria-level={1}
+              lines={1}
+              maxFontSizeMultiplier={1.2}
+            >
               {title}
             </Txt>
           </View>
           {actions}
         </View>
         <View style={styles.body}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, short && styles.low]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   )
@@ -92,6 +100,7 @@ const useStyles = themed((paint) => ({
     paddingVertical: space.sm,
   },
   headerWithBack: { paddingLeft: space.xs },
+  low: { minHeight: 56, paddingVertical: 0, alignItems: 'center' },
   titles: { flex: 1, minWidth: 0 },
   body: { flex: 1, minHeight: 0 },
   scroll: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },

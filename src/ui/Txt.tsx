@@ -2,7 +2,11 @@ import { Text, type TextProps } from 'react-native'
 import { themed } from './paint'
 import { LARGEST_TEXT_SCALE, LETTERING } from './tokens'
 
-export type Tone = 'ink' | 'muted' | 'accentInk' | 'onAccent' | 'gold' | 'danger' | 'good'
+export type Tone =
+  'ink' | 'muted' | 'accentInk' | 'onAccent' | 'onCover' | 'gold' | 'danger' | 'good'
+
+/** Spaced capitals are wide already, and would be cut short. */
+const LARGEST_OVERLINE_SCALE = 1.15
 
 interface Props extends TextProps {
   kind?: keyof typeof LETTERING
@@ -16,7 +20,7 @@ export function Txt({ kind = 'body', tone = 'ink', lines, style, ...rest }: Prop
   return (
     <Text
       numberOfLines={lines}
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={kind === 'overline' ? LARGEST_OVERLINE_SCALE : LARGEST_TEXT_SCALE}
       style={[styles[kind], styles[tone], style]}
       {...rest}
     />
@@ -29,6 +33,7 @@ const useStyles = themed((paint) => ({
   muted: { color: paint.muted },
   accentInk: { color: paint.accentInk },
   onAccent: { color: paint.onAccent },
+  onCover: { color: paint.onCover },
   gold: { color: paint.gold },
   danger: { color: paint.danger },
   good: { color: paint.good },

@@ -21,6 +21,8 @@ const dark = {
   /** The accent as text, which needs more contrast than a fill does. */
   accentInk: '#f58f76',
   onAccent: '#1a1208',
+  /** On a generated cover, which is dark in every theme. */
+  onCover: '#fff4e6',
   wash: tint(ACCENT, 0.12),
   washStrong: tint(ACCENT, 0.22),
   gold: '#d3a262',

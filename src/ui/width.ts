@@ -1,4 +1,6 @@
-import { useWindowDimensions } from 'react-native'
+// The room that the window gives.
+import { Dimensions, useWindowDimensions, type ScaledSize } from 'react-native'
+import { create } from 'zustand'
 import { within } from '@/lib/numbers'
 import { LARGEST_TEXT_SCALE } from './tokens'
 
@@ -11,3 +13,12 @@ export function useWidthClass(): WidthClass {
 
 /** How much larger text is drawn, for rows of a fixed height that must grow with it. */
 export const useTextScale = () => within(useWindowDimensions().fontScale, 1, LARGEST_TEXT_SCALE)
+
+const isShort = ({ width, height }: ScaledSize) => height < 500 && width > height
+
+/** Whether this is a phone on its side, with no height to spare. Cheap enough for every tile. */
+export const useShortWindow = create<boolean>(() => isShort(Dimensions.get('window')))
+
+Dimensions.addEventListener('change', ({ window }) =>
+  useShortWindow.setState(isShort(window), true),
+)
