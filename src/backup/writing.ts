@@ -66,10 +66,18 @@ async function pack(name: string, boardId: string | undefined, job: Job) {
   return { audioFiles, handOver: await makeZip(packing, job.step('Packing', sizeOf(present))) }
 }
 
+const tellMissing = (count: number) =>
+  ask({
+    title: 'Some audio is not in the backup',
+    message: `${countText(count, 'file is', 'files are')} missing from this device. Players and tracks that use missing files are in the backup, and can be relinked.`,
+    answers: { OK: 'plain' },
+  })
+
 /** Neither a download nor a share sheet says whether the file was kept, so it is offered again. */
-async function deliver(handOver: HandOver, made: string) {
+async function deliver(handOver: HandOver, made: string, missing = 0) {
   try {
     await handOver()
+    if (missing > 0) await tellMissing(missing)
     const again = { label: 'Save again', run: () => deliver(handOver, made) }
     notify(`${made} ${AFTER_HAND_OVER}`, again)
   } catch (error) {
@@ -89,13 +97,7 @@ export async function backUp(boardId?: string) {
     const { audioFiles: files, handOver } = packed
     const missing = files.filter((file) => file.missing).length
     const audio = `${countText(files.length - missing, 'audio file')} (${sizeText(storedBytes(files))})`
-    await deliver(handOver, `Made a backup with ${audio}.`)
-    if (missing === 0) return
-    await ask({
-      title: 'Some audio is not in the backup',
-      message: `It lacks the ${countText(missing, 'file')} missing from this device. Players and tracks that use missing files are in it, and can be relinked.`,
-      answers: { OK: 'plain' },
-    })
+    await deliver(handOver, `Made a backup with ${audio}.`, missing)
   } catch (error) {
     tellFailure('The backup was not made', error)
   }

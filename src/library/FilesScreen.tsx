@@ -60,7 +60,8 @@ function RunningImport() {
   )
 }
 
-function Summary({ files }: { files: readonly AudioFile[] }) {
+/** While the user is `busy` searching or selecting, the list needs the notice's room. */
+function Summary({ files, busy }: { files: readonly AudioFile[]; busy: boolean }) {
   const styles = useStyles()
   const table = useCatalog(({ audioFiles }) => audioFiles)
   const missing = useMemo(() => missingFiles({ ...readRows(), audioFiles: table }).length, [table])
@@ -70,10 +71,10 @@ function Summary({ files }: { files: readonly AudioFile[] }) {
       : countText(table.size, 'file')
   return (
     <>
-      {missing > 0 && (
+      {missing > 0 && !busy && (
         <ListRow
           label="Relink missing files"
-          detail={`${countText(missing, 'file is', 'files are')} missing. Pick the folder that has the originals.`}
+          detail={`${countText(missing, 'file is', 'files are')} missing. Pick a folder.`}
           lead={<Glyph name="link-off" tone="danger" />}
           trail={<Glyph name="chevron-right" tone="muted" />}
           style={styles.card}
@@ -174,7 +175,7 @@ export function FilesScreen() {
           onOpen={showFile}
           onLongPress={tickByHolding}
         >
-          <Summary files={listing.files} />
+          <Summary files={listing.files} busy={ticking || listing.view.query !== ''} />
         </FileBrowser>
       )}
       <AuditionBar />

@@ -77,7 +77,7 @@ function collector() {
   return { parts, writable, expect: (file: Blob) => (coming = file) }
 }
 
-export const AFTER_HAND_OVER = 'Delete no audio until it has downloaded.'
+export const AFTER_HAND_OVER = 'See your downloads.'
 
 export const inspectStored = async (name: string, watcher: Watcher): Promise<Inspected> => ({
   name,

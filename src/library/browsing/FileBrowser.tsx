@@ -24,9 +24,15 @@ import type { Listing } from './useListing'
 /** A new search is a new list, not rows added above the ones in view. */
 const NO_ANCHOR = { disabled: true }
 
+/** The least height that the heading, search box, filters and bars take. */
+const AROUND_LIST = 250
+
 /** The list lays out every row that it is given, so it gets a windowful, and more as it scrolls. */
 function useReach({ view, files }: Listing) {
-  const windowful = Math.ceil(useWindowDimensions().height / FILE_ROW_HEIGHT)
+  const windowful = Math.max(
+    1,
+    Math.ceil((useWindowDimensions().height - AROUND_LIST) / FILE_ROW_HEIGHT),
+  )
   const [reach, setReach] = useState({ view, rows: 0 })
   const rows = Math.max(windowful, reach.view === view ? reach.rows : 0)
   const data = useMemo(() => files.slice(0, rows), [files, rows])

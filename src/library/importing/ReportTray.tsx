@@ -1,7 +1,7 @@
 // The end of an import: what was added, what was there already, and what was not, and why.
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/ui/Button'
 import { Glyph, type GlyphName } from '@/ui/Glyph'
 import { ListRow } from '@/ui/Rows'
@@ -11,8 +11,8 @@ import { Txt, type Tone } from '@/ui/Txt'
 import { isTrouble, type ReportPart } from './report'
 import type { Ended } from './stage'
 
-/** Beyond this the sheet is tall, and its list is windowed. */
-const MOST_PLAIN_LINES = 10
+/** About what a line takes, and the rest of the sheet. */
+const HEIGHTS = { line: 60, frame: 280 }
 
 const LOOKS: Record<ReportPart['kind'], { name: GlyphName; tone: Tone }> = {
   added: { name: 'check-circle', tone: 'good' },
@@ -32,7 +32,8 @@ export function ReportTray({ overline, stage }: { overline: string; stage: Ended
     part,
     ...(opened.includes(part) ? part.files : []),
   ])
-  const tall = lines.length > MOST_PLAIN_LINES
+  // A tall sheet windows its list, and keeps Done in view.
+  const tall = lines.length * HEIGHTS.line + HEIGHTS.frame > useWindowDimensions().height
 
   const draw = (line: Line, key?: number) => {
     if ('path' in line) return <FileNote key={key} {...line} />

@@ -75,6 +75,12 @@ export function ReviewTray({ overline, stage }: { overline: string; stage: Revie
     >
       <FlashList
         data={lines}
+        ListHeaderComponent={
+          <Txt kind="meta" tone="muted" style={styles.guide}>
+            {editing.boardId && 'Type and Loop are guesses that you can change. '}
+            Tap a file or folder for more.
+          </Txt>
+        }
         getItemType={(line) => Object.keys(line).join()}
         renderItem={({ item }) => draw(item)}
       />
@@ -105,6 +111,7 @@ export function ReviewTray({ overline, stage }: { overline: string; stage: Revie
 }
 
 const useStyles = themed((paint) => ({
+  guide: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderColor: paint.hairline },
   figures: {
     flexDirection: 'row',
