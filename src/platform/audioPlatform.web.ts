@@ -39,10 +39,10 @@ export function browserPlatform(
     codec === 'adpcm' ? decodeAdpcm(context, bytes) : context.decodeAudioData(bytes.buffer)
 
   async function decode(clip: Clip) {
-    // Browsers differ in how much of an M4A's padding they drop, but a piece says where it lies.
-    const cutter = clip.codec === 'aac' ? await cutterOf(clip) : undefined
-    if (!cutter)
-      return decodeBytes(clip, new Uint8Array(await (await openFile(clip)).arrayBuffer()))
+    const file = await openFile(clip)
+    // Browsers differ in how much of an encoder's padding they drop, but a piece says where it lies.
+    const cutter = ['aac', 'mp3'].includes(clip.codec) && (await cutterFor(bytesOf(file), clip))
+    if (!cutter) return decodeBytes(clip, new Uint8Array(await file.arrayBuffer()))
     const { seconds } = cutter
     const { bytes, end } = await cutter.cut(0, seconds)
     const buffer = await decodeBytes(clip, bytes)

@@ -46,6 +46,13 @@ const formatCases = Object.entries(CHORDS).map(([name, { padded, ...facts }]) =>
 export const SOUND_CASES = {
   ...Object.fromEntries(formatCases),
 
+  async 'an MP3 with no tag starts on its first sample and loops without a gap'(rig) {
+    const clip = await carried(rig, 'chord-untagged.mp3', { codec: 'mp3', durationMs: 7027 })
+    const heard = await hearFromStart(rig, play(rig, clip, { loop: true }), CHORD_SECONDS + 1)
+    atMost('error', worstError(part(heard, 0, CHORD_SECONDS - 0.03)), 0.06)
+    atMost('gap in ms', longestGapMs(heard, 0.02), 2)
+  },
+
   async 'a lossless loop is exact across its seams'(rig) {
     const voice = play(rig, await clipOf(rig, chord(2)), { loop: true })
     atMost('error', worstError(await hearFromStart(rig, voice, 7)), 0.001)

@@ -13,6 +13,10 @@ export interface Extent {
 
 /** Every MP3 decoder is late by this many samples, on top of the encoder's own delay. */
 const MP3_DECODER_DELAY = 529
+/** The delay of LAME and most other encoders, and the least that they add after the sound. */
+const MP3_USUAL_DELAY = 576
+/** A shorter sound would miss the few ms that a guess at its padding can take from its end. */
+const SHORTEST_GUESSED: Seconds = 0.5
 /** A header that is further than this from the measured length describes some other file. */
 const TOLERANCE: Seconds = 0.25
 
@@ -27,11 +31,17 @@ export async function mp3Extent(file: ByteSource, clip: Clip) {
   if (!first) throw new Error('No MP3 frames.')
   const { samples, sampleRate } = first
   const counts = declared(head, first)
-  const delay = counts?.padding ? counts.delay + MP3_DECODER_DELAY : 0
   const stated = counts ? (counts.frames * samples - counts.padding) / sampleRate : Infinity
+  let seconds = trusted(stated, clip)
+  let delay = counts?.padding ? counts.delay + MP3_DECODER_DELAY : 0
+  // With no tag to say where the sound ends, the whole last frame goes: it may be all padding.
+  if (!counts?.padding && seconds > SHORTEST_GUESSED) {
+    delay = MP3_USUAL_DELAY + MP3_DECODER_DELAY
+    seconds -= (2 * MP3_USUAL_DELAY + samples) / sampleRate
+  }
   return {
     lead: ((counts ? samples : 0) + delay) / sampleRate,
-    seconds: trusted(stated, clip),
+    seconds,
     skipped: counts ? samples / sampleRate : 0,
     soundStart: afterTags + first.at + (counts ? first.length : 0),
   }

@@ -8,6 +8,7 @@ encode() {
   ffmpeg -v error -y -f lavfi -i "aevalsrc=$CHORD:s=$rate:d=7" -bitexact "$@"
 }
 encode 44100 -b:a 48k chord.mp3
+encode 44100 -b:a 48k -write_xing 0 chord-untagged.mp3
 encode 48000 -q:a 7 chord-48k.mp3
 encode 44100 -b:a 96k -aac_pns 0 -aac_tns 0 chord.m4a
 encode 44100 -b:a 96k -aac_pns 0 -aac_tns 0 -movflags dash+delay_moov -frag_duration 2000000 chord-fragments.m4a
