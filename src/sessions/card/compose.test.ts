@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { contrast } from '@/lib/colors'
-import { figuresOf } from '../figures'
+import { figuresOf, STRETCHES } from '../figures'
 import { LEFT, RIGHT } from './blocks'
 import { composeCard } from './compose'
 import { contentOf, fileNameOf } from './content'
@@ -10,12 +10,12 @@ import { LOOKS } from './looks'
 const SYSTEMS = Object.keys(LOOKS)
 
 function cardOf(sounds, values) {
-  const batches = sounds.map(([soundName, typeName, count, stretch], at) => ({
+  const plays = sounds.map(([soundName, typeName, count, stretch], at) => ({
     ...{ soundId: `${at}`, soundName, typeName, typeColor: '#e8d15a' },
-    ...{ count, stretch, first: at, last: at },
+    ...{ times: Array(count).fill(stretch), sequences: Array(count).fill(at) },
   }))
   const session = { system: 'dnd', finish: 'dark', startedAt: 0, endedAt: 9e6, utcOffsetMinutes: 0 }
-  return contentOf({ ...session, ...values }, 'Crypt Campaign', figuresOf(batches))
+  return contentOf({ ...session, ...values }, 'Crypt Campaign', figuresOf(plays, 0, STRETCHES))
 }
 
 const name = (most) =>

@@ -2,21 +2,9 @@
 import { seededRandom } from '@/lib/numbers'
 import { sum } from '../figures'
 import type { GameSystem } from '../systems'
-import {
-  dateline,
-  durationRuns,
-  hero,
-  LEFT,
-  MIDDLE,
-  ROOM,
-  title,
-  topSounds,
-  typeSplit,
-  type Block,
-  type Setting,
-  type Words,
-} from './blocks'
+import { LEFT, MIDDLE, ROOM, type Block, type Setting, type Words } from './blocks'
 import type { CardContent } from './content'
+import { dateline, durationRuns, hero, title } from './heading'
 import { LOOKS } from './looks'
 import { placed, times, type CardStyle, type Mark } from './pen'
 import { chart } from './styles/chart'
@@ -26,6 +14,8 @@ import { signal } from './styles/signal'
 import { soundings } from './styles/soundings'
 import { ticket } from './styles/ticket'
 import { windows } from './styles/windows'
+import { topSounds } from './topSounds'
+import { typeSplit } from './typeSplit'
 
 const STYLES: Record<GameSystem, CardStyle> = {
   dnd: dungeon,
@@ -38,7 +28,7 @@ const STYLES: Record<GameSystem, CardStyle> = {
 }
 
 const [TOP, FOOT] = [100, 1222]
-const ORNAMENT = { least: 230, most: 520, margin: 14 }
+const ORNAMENT = { least: 230, most: 520, quiet: 380, margin: 14 }
 
 export interface Drawing {
   words: Words[]
@@ -64,7 +54,10 @@ const settingFor = (card: CardContent, roomy: boolean): Setting => ({
 })
 
 function ornament({ card, style, inks }: Setting, room: number): Block {
-  const height = Math.min(ORNAMENT.most, room - ORNAMENT.margin * 2)
+  const height = Math.min(
+    card.plays > 0 ? ORNAMENT.most : ORNAMENT.quiet,
+    room - ORNAMENT.margin * 2,
+  )
   const marks = style.ornament({
     width: ROOM,
     height,
@@ -74,22 +67,27 @@ function ornament({ card, style, inks }: Setting, room: number): Block {
     levels: (count) => levelsOf(card.activity, count),
   })
   return {
-    height: room,
+    height: height + ORNAMENT.margin * 2,
     words: [],
-    marks: placed(marks, `translate(${LEFT} ${(room - height) / 2})`),
+    marks: placed(marks, `translate(${LEFT} ${ORNAMENT.margin})`),
   }
 }
 
-/** Stacks blocks inside the frame, with the ornament taking all the room between them. */
+/**
+ * Stacks blocks inside the frame, with the ornament between them. Room that the ornament cannot
+ * use is shared out above each block, so that a sparse card has no hole in it.
+ */
 function stack(setting: Setting, above: Block[], below: Block[]) {
   const room = FOOT - TOP - sum([...above, ...below].map(({ height }) => height))
+  const blocks = [...above, ornament(setting, room), ...below].filter(({ height }) => height > 0)
+  const gap = (FOOT - TOP - sum(blocks.map(({ height }) => height))) / (blocks.length + 1)
   const marks = setting.style.frame(setting.inks, seededRandom(setting.card.seed))
   const words: Words[] = []
-  let top = TOP
-  for (const block of [...above, ornament(setting, room), ...below]) {
+  let top = TOP + gap
+  for (const block of blocks) {
     words.push(...block.words.map((each) => ({ ...each, baseline: each.baseline + top })))
     marks.push(...placed(block.marks, `translate(0 ${top})`))
-    top += block.height
+    top += block.height + gap
   }
   return { words, marks, room }
 }

@@ -25,11 +25,14 @@ function widthsIn(face: Face) {
 
 /** Symbols and emoji, which come from the system's fonts whatever the face. */
 const PICTURE = /[\u2100-\u2bff\ufe0f\u{1f000}-\u{1faff}]/u
+/** Hebrew and Arabic, whose letters are far narrower than those of China, Japan and Korea. */
+const NARROW = /[\u0590-\u06ff]/
 
 export function widthOf(text: string, { face, size, spacing = 0 }: Lettering): number {
   const widths = widthsIn(face)
   // What the face lacks is taken at its widest on any system.
-  const thousandths = (letter: string) => widths.get(letter) ?? (PICTURE.test(letter) ? 1360 : 1030)
+  const thousandths = (letter: string) =>
+    widths.get(letter) ?? (PICTURE.test(letter) ? 1360 : NARROW.test(letter) ? 720 : 1030)
   return sum([...splitGraphemes(text)].map((each) => (thousandths(each) * size) / 1000 + spacing))
 }
 
@@ -74,8 +77,8 @@ export function wrapTo(text: string, lettering: Lettering, room: number, most: n
 /** How many lines a title may take at each size, the most handsome first. */
 const TITLE_FITS = [
   { lines: 1, from: 96, to: 66 },
-  { lines: 2, from: 70, to: 48 },
-  { lines: 3, from: 46, to: SMALLEST_TEXT },
+  { lines: 2, from: 70, to: 44 },
+  { lines: 3, from: 48, to: SMALLEST_TEXT },
 ]
 
 /** A title as large as it goes, in lines of about one length. */

@@ -52,8 +52,8 @@ function mountain(x: number, foot: number, tall: number, scene: Scene): Mark[] {
       between(from, along(spine, Math.min(1, share * 1.12)), 1.04 - share * random() * 0.55),
     )
   })
-  const gullies = times(tall / 34, (step) => {
-    const share = 0.3 + (step * 30) / tall
+  const gullies = times((tall * 0.7 - 8) / 26, (step) => {
+    const share = 0.3 + (step * 26) / tall
     const from = between(along(lit, share), along(spine, share), 0.4 + random() * 0.35)
     return line(from, polar(from, 10 + random() * 14, 0.59))
   })
@@ -85,9 +85,15 @@ function ornament(scene: Scene) {
     line(polar(sun, radius + 8, ray / 36), polar(sun, radius + (ray % 2 ? 15 : 24), ray / 36)),
   )
   const flock = sun[0] + (sun[0] > width / 2 ? -220 : 150)
-  const birds = times(4, (at) => `M${flock + at * 27} ${14 + random() * 34}q8-7 13 3q5-10 13-3`)
+  const birds = times(4, (at) => {
+    const y = sun[1] - radius - 16 + (at % 2) * 22 + random() * 12
+    return `M${flock + at * 30} ${y}q8-7 13 3q5-10 13-3`
+  })
   const sunInk = onParchment ? inks.second : '#d9743c'
-  const firs = times(70, () => [8 + random() * (width - 16), foot + 4 + random() * 14] as const)
+  const firs = times(
+    width / 16 - 1,
+    (at) => [12 + at * 16 + random() * 3, foot + 4 + random() * 12] as const,
+  )
     .filter(([x]) => Math.sin(x / 58 + highest.x) > -0.1)
     .map(([x, y]) => polygon([x, y - 25 - random() * 8], [x + 7, y], [x - 7, y]))
   const river = smooth(times(9, (at): Point => [(width * at) / 8, height - 9 + (at % 2 ? -4 : 4)]))
