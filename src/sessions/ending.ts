@@ -7,6 +7,7 @@ import { ask } from '@/ui/ask'
 import { feel } from '@/ui/feel'
 import { notify } from '@/ui/notices'
 import { removeSession, setEnd } from './edits'
+import { gatherPlays } from './plays'
 import { resumeRecording, sessionNow, stopRecording, storePlays } from './recorder'
 import { recordingOf } from './select'
 import { systemText } from './systems'
@@ -80,6 +81,7 @@ export async function askToEnd(session: GameSession) {
 /** For a recording that was cut off when the app last closed. Closing the question resumes it. */
 export async function offerToResume(session: GameSession) {
   const { lastAliveAt, playCount } = session
+  gatherPlays(session.id)
   const touchedAt = session.lastTouchAt ?? lastAliveAt
   const forgotten = lastAliveAt - touchedAt >= HOUR_MS
   const answer = await ask<string>({

@@ -2,23 +2,25 @@ import fc from 'fast-check'
 import { activityOf, figuresOf, sharesOf, STRETCHES, sum } from './figures'
 import { dateText, durationText, momentText, stopwatchText, typedEnd } from './times'
 
-const batchesOf = (plays) =>
-  plays.map(([soundId, typeName, more], at) => ({
-    soundId,
-    soundName: soundId,
-    typeName,
-    typeColor: '#000000',
-    stretch: at % STRETCHES,
-    count: 1,
-    first: at,
-    last: at,
-    ...more,
-  }))
+const figuresFor = (plays) =>
+  figuresOf(
+    plays
+      .map(([soundId, typeName, more], at) => ({
+        soundId,
+        soundName: soundId,
+        typeName,
+        typeColor: '#000000',
+        times: [at % STRETCHES],
+        sequences: [at],
+        ...more,
+      }))
+      .reverse(),
+    0,
+    STRETCHES,
+  )
 
 const sharesFor = (counts) =>
-  sharesOf(
-    figuresOf(batchesOf(counts.flatMap((count, at) => Array(count).fill(['a', `T${at}`])))).types,
-  )
+  sharesOf(figuresFor(counts.flatMap((count, at) => Array(count).fill(['a', `T${at}`]))).types)
 
 const anyPlays = fc.array(
   fc.tuple(fc.constantFrom(...'abcdefgh'), fc.constantFrom(...'ABCDEFGHI', 'a', 'other')),
@@ -44,7 +46,7 @@ test('past six types, the smallest are merged before rounding', () => {
 
 test('shares total 100, each within a point of exact, under six different names at most', () =>
   holds((plays) => {
-    const shares = sharesOf(figuresOf(batchesOf(plays)).types)
+    const shares = sharesOf(figuresFor(plays).types)
     expect(sum(shares.map(({ percent }) => percent))).toBe(100)
     expect(new Set(shares.map(({ id }) => id)).size).toBe(Math.min(6, shares.length))
     for (const { percent, count } of shares) {
@@ -58,7 +60,7 @@ test('sounds rank by plays, a tie goes to the earlier, and no play is lost', () 
     const playsOf = (id) => ids.filter((other) => other === id).length
     // The sort is stable, and a Set keeps the order of first plays.
     const expected = [...new Set(ids)].sort((a, b) => playsOf(b) - playsOf(a))
-    const figures = figuresOf(batchesOf(plays).reverse())
+    const figures = figuresFor(plays)
     expect(figures.sounds.map(({ id, count }) => [id, count])).toEqual(
       expected.map((id) => [id, playsOf(id)]),
     )
@@ -66,13 +68,11 @@ test('sounds rank by plays, a tie goes to the earlier, and no play is lost', () 
   }))
 
 test('sounds group by id and types by name, each as it was last seen', () => {
-  const { sounds, types } = figuresOf(
-    batchesOf([
-      ['1', 'sfx', { soundName: 'Door' }],
-      ['2', 'sfx', { soundName: 'Gate' }],
-      ['1', 'SFX', { soundName: 'Gate', typeColor: '#ffffff' }],
-    ]),
-  )
+  const { sounds, types } = figuresFor([
+    ['1', 'sfx', { soundName: 'Door' }],
+    ['2', 'sfx', { soundName: 'Gate' }],
+    ['1', 'SFX', { soundName: 'Gate', typeColor: '#ffffff' }],
+  ])
   expect(sounds.map(({ name, count }) => `${name} ${count}`)).toEqual(['Gate 2', 'Gate 1'])
   expect(types).toMatchObject([{ name: 'SFX', color: '#ffffff', count: 3 }])
 })

@@ -1,5 +1,6 @@
 // A recap's figures, worked out from its plays.
 import { foldCase } from '@/lib/names'
+import { within } from '@/lib/numbers'
 
 /** How many equal stretches a session's timeline has. */
 export const STRETCHES = 48
@@ -8,17 +9,14 @@ export const MOST_SHARES = 6
 
 const MERGED = { name: 'Other', color: '#7f8ea3' }
 
-/** Plays that are alike but for their order. One play alone is a batch too. */
-export interface PlayBatch {
+/** The plays of one sound under one name and type. The two lists run side by side. */
+export interface PlaySeries {
   soundId: string
   soundName: string
   typeName: string
   typeColor: string
-  stretch: number
-  count: number
-  /** The `sequence` of its first and last play. */
-  first: number
-  last: number
+  times: number[]
+  sequences: number[]
 }
 
 export interface Counted {
@@ -58,29 +56,61 @@ export function ranked(entries: readonly Counted[]): Counted[] {
   return [...totals.values()].sort(byRank)
 }
 
-export function figuresOf(batches: readonly PlayBatch[]): Figures {
-  const inOrder = [...batches].sort((a, b) => a.last - b.last)
-  const timelines = new Map<string, number[]>()
-  const sounds: Counted[] = []
-  const types: Counted[] = []
-  for (const { soundId, soundName, typeName, typeColor: color, stretch, count, first } of inOrder) {
-    const typeId = foldCase(typeName)
-    sounds.push({ id: soundId, name: soundName, color, count, first })
-    types.push({ id: typeId, name: typeName, color, count, first })
-    const timeline = timelines.get(typeId) ?? Array<number>(STRETCHES).fill(0)
-    timeline[stretch] = (timeline[stretch] ?? 0) + count
-    timelines.set(typeId, timeline)
-  }
+/** What a series comes to between two times. Plays after the end do not count. */
+function tallyOf({ times, sequences }: PlaySeries, startedAt: number, endedAt: number) {
+  const stretchMs = Math.max(1, endedAt - startedAt) / STRETCHES
+  const timeline = Array<number>(STRETCHES).fill(0)
+  let [first, last] = [Infinity, -Infinity]
+  times.forEach((at, index) => {
+    if (at > endedAt) return
+    const stretch = within(Math.floor((at - startedAt) / stretchMs), 0, STRETCHES - 1)
+    timeline[stretch] = (timeline[stretch] ?? 0) + 1
+    first = Math.min(first, sequences[index] ?? first)
+    last = Math.max(last, sequences[index] ?? last)
+  })
+  return { timeline, count: sum(timeline), first, last }
+}
+
+const addedUp = (timelines: readonly number[][]) =>
+  Array.from({ length: STRETCHES }, (_, at) => sum(timelines.map((each) => each[at] ?? 0)))
+
+export function figuresOf(
+  plays: readonly PlaySeries[],
+  startedAt: number,
+  endedAt: number,
+): Figures {
+  const tallies = plays
+    .map((series) => ({
+      ...series,
+      ...tallyOf(series, startedAt, endedAt),
+      typeId: foldCase(series.typeName),
+    }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => a.last - b.last)
+  const rankedBy = (id: 'soundId' | 'typeId', name: 'soundName' | 'typeName') =>
+    ranked(
+      tallies.map(({ typeColor: color, count, first, ...each }) => ({
+        id: each[id],
+        name: each[name],
+        color,
+        count,
+        first,
+      })),
+    )
+  const timelineOf = (id: string) =>
+    addedUp(tallies.filter(({ typeId }) => typeId === id).map(({ timeline }) => timeline))
   return {
-    plays: sum(batches.map(({ count }) => count)),
-    sounds: ranked(sounds),
-    types: ranked(types).map((type) => ({ ...type, timeline: timelines.get(type.id) ?? [] })),
+    plays: sum(tallies.map(({ count }) => count)),
+    sounds: rankedBy('soundId', 'soundName'),
+    types: rankedBy('typeId', 'typeName').map((type) => ({
+      ...type,
+      timeline: timelineOf(type.id),
+    })),
   }
 }
 
 /** The plays in each stretch, whatever their type. */
-export const activityOf = ({ types }: Figures) =>
-  Array.from({ length: STRETCHES }, (_, at) => sum(types.map(({ timeline }) => timeline[at] ?? 0)))
+export const activityOf = ({ types }: Figures) => addedUp(types.map(({ timeline }) => timeline))
 
 /** Past six types the smallest become "Other", which a type of that name joins. */
 function fewEnough(types: readonly Counted[]): readonly Counted[] {

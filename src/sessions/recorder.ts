@@ -9,6 +9,7 @@ import type { GameSession } from '@/db/tables'
 import { inChunks } from '@/lib/lists'
 import { playStarted, type Play } from '@/playback/live'
 import { holdSystemSession } from '@/playback/systemSession'
+import { gatherPlays } from './plays'
 import { recapsOf, recordingOf } from './select'
 import type { SessionDetails } from './systems'
 import { lastTouch, notePlay, watchTouchesFrom } from './touch'
@@ -90,7 +91,10 @@ export function resumeRecording(session: GameSession) {
   watchTouchesFrom(session.lastTouchAt ?? session.lastAliveAt)
   stops = [
     playStarted.listen(recordPlay),
-    beatOnBothClocks(storeHeartbeat),
+    beatOnBothClocks(() => {
+      storeHeartbeat()
+      gatherPlays(session.id)
+    }),
     holdSystemSession('recording'),
   ]
 }

@@ -8,7 +8,10 @@ import { tone } from '@test/sound/make'
 import { fakeEngine } from '@test/standins/fakeEngine'
 import { readRows, save } from '@/db/catalog'
 import { drop, patch } from '@/db/changes'
+import { inTurn } from '@/db/connection'
+import { playEvents } from '@/db/schema/sessions'
 import { removeSession, setEnd } from './edits'
+import { gatherPlays } from './plays'
 import { HEARTBEAT_MS, stopRecording } from './recorder'
 import { readCampaignSounds, readFigures } from './tallies'
 
@@ -160,6 +163,25 @@ test('moving the end leaves later plays out of every figure, and back in', async
     expect([onlySession().playCount, figures.plays, campaign]).toEqual([plays, plays, plays])
   }
   expect(early).toBeLessThan(102)
+})
+
+test('plays gathered ahead of the end are counted once, with those that follow', async () => {
+  const world = createWorld()
+  const { id, lastAliveAt } = addNight(world, world.board(), { state: 'recording' })
+  await openWorld(world)
+  gatherPlays(id)
+  gatherPlays(id)
+  const play = {
+    soundId: 'id of Wolves',
+    soundName: 'Wolves',
+    typeName: 'SFX',
+    typeColor: '#f2a03d',
+  }
+  const row = { ...play, id: 'last', sessionId: id, sequence: 102, at: lastAliveAt }
+  await inTurn((orm) => orm.insert(playEvents).values(row))
+  const gathered = await readFigures({ ...onlySession(), playCount: 103 })
+  expect(gathered.plays).toBe(103)
+  expect(await readFigures({ ...onlySession(), playCount: -1 })).toEqual(gathered)
 })
 
 test('a campaign’s sounds follow sessions that are added and deleted', async () => {

@@ -1,16 +1,17 @@
 // Reads sums of play events. Each sum is kept, so that a recap or a history opens in the same time
 // however many plays lie behind it.
-import { and, count, eq, inArray, lte, max, min, sql } from 'drizzle-orm'
+import { and, count, eq, inArray, lte, max, min } from 'drizzle-orm'
 import { readRows } from '@/db/catalog'
 import { inTurn, type Orm } from '@/db/connection'
 import { boardTallies, playEvents, sessions, sessionTallies } from '@/db/schema/sessions'
 import type { GameSession } from '@/db/tables'
 import { hashOf } from '@/lib/numbers'
-import { figuresOf, ranked, STRETCHES, type Counted, type Figures } from './figures'
+import { figuresOf, ranked, sum, type Counted, type Figures } from './figures'
+import { forgetPlays, readPlays } from './plays'
 import { recapsOf } from './select'
-import { durationOf, endOf } from './times'
+import { endOf } from './times'
 
-const { sessionId, soundId, soundName, typeName, typeColor, sequence, at } = playEvents
+const { sessionId, soundId, soundName, typeColor, at } = playEvents
 
 /** Changes whenever other plays would count. */
 export const stampOf = (session: GameSession) =>
@@ -37,27 +38,17 @@ function remembered<Sums>(
   })
 }
 
-const playsUntil = (id: string, end: number) => and(eq(sessionId, id), lte(at, end))
-
 export const countPlays = (id: string, end: number) =>
-  inTurn((orm) => orm.$count(playEvents, playsUntil(id, end)))
-
-export function readFigures(session: GameSession): Promise<Figures> {
-  const stretchMs = Math.max(1, durationOf(session)) / STRETCHES
-  const stretch = sql<number>`max(0, min(${STRETCHES - 1},
-    cast((${at} - ${session.startedAt}) * 1.0 / ${stretchMs} as integer)))`.as('stretch')
-  const alike = { soundId, soundName, typeName, typeColor }
-  const order = { first: min(sequence).mapWith(Number), last: max(sequence).mapWith(Number) }
-  return remembered(sessionTallies, { id: session.id, stamp: stampOf(session) }, async (orm) =>
-    figuresOf(
-      await orm
-        .select({ ...alike, ...order, stretch, count: count() })
-        .from(playEvents)
-        .where(playsUntil(session.id, endOf(session)))
-        .groupBy(...Object.values(alike), sql`stretch`),
-    ),
+  inTurn(async (orm) =>
+    sum((await readPlays(orm, id)).map(({ times }) => times.filter((each) => each <= end).length)),
   )
-}
+
+export const readFigures = (session: GameSession): Promise<Figures> =>
+  remembered(sessionTallies, { id: session.id, stamp: stampOf(session) }, async (orm) => {
+    const plays = await readPlays(orm, session.id)
+    forgetPlays(session.id)
+    return figuresOf(plays, session.startedAt, endOf(session))
+  })
 
 const stampOfAll = (recaps: readonly GameSession[]) =>
   `${recaps.length} ${hashOf(recaps.map(stampOf).join())}`
