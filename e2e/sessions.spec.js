@@ -150,6 +150,20 @@ test('a killed session ends when the app last ran, and its recap can be edited',
     /^<b>Hull<\/b> breach\. Mothership, 8 Jan 2021\. 2 hours 12 minutes, \d\d plays/,
   )
 
+  await page.evaluate(() => {
+    navigator.canShare = () => true
+    navigator.share = async ({ files: [file] }) => {
+      const { width, height } = await createImageBitmap(file)
+      window.shared = [file.name, file.type, width, height]
+    }
+  })
+  await button(page, 'Share').click()
+  await expect
+    .poll(() => page.evaluate(() => window.shared))
+    .toEqual(['b Hull b breach 8 Jan 2021.png', 'image/png', 1080, 1350])
+  await expect(button(page, 'Share')).toBeEnabled()
+  await expect(page.getByText(/not shared/)).toHaveCount(0)
+
   await page.evaluate(() => (navigator.canShare = undefined))
   await button(page, 'Share').click()
   await expect(page.getByText(/not shared.*Use Save PNG/)).toBeVisible()

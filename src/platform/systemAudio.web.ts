@@ -15,7 +15,33 @@ export function listenToSystem(listener: (event: SystemEvent) => void) {
   report = listener
 }
 
+/** Six seconds, in 8-bit samples. Browsers take anything under five for a passing chime. */
+function silentWav(rate = 8000, length = rate * 6) {
+  const words = (...values: number[]) => Uint32Array.from(values)
+  const format = words(16, 0x1_0001, rate, rate, 0x8_0001)
+  const samples = new Uint8Array(length).fill(128)
+  return new Blob(['RIFF', words(36 + length), 'WAVEfmt ', format, 'data', words(length), samples])
+}
+
+/** Browsers give the media keys to a page that plays a media element, never to Web Audio alone. */
+let standIn: HTMLAudioElement | undefined
+let silenceUrl: string | undefined
+
+/** Only a playlist takes the keys, so that a one-shot leaves them with other music. */
+function claimKeys(card: LockScreenCard | null) {
+  if (!card?.controls.includes('next')) {
+    standIn?.removeAttribute('src')
+    return standIn?.load()
+  }
+  standIn ??= Object.assign(new Audio(), { loop: true })
+  if (!standIn.src) standIn.src = silenceUrl ??= URL.createObjectURL(silentWav())
+  // A refusal costs only the keys.
+  if (card.playing) standIn.play().catch(() => {})
+  else standIn.pause()
+}
+
 export async function showNowPlaying(card: LockScreenCard | null) {
+  claimKeys(card)
   const { mediaSession } = navigator
   mediaSession.metadata = card && new MediaMetadata({ title: card.title, artist: card.detail })
   mediaSession.playbackState = !card ? 'none' : card.playing ? 'playing' : 'paused'
