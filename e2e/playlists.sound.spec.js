@@ -93,7 +93,7 @@ test('Tavern, Combat, then Tavern picks up where it left off, also after a resta
   const all = [200, ...pitches, 2000]
 
   await tap('Tavern')()
-  await expect(button(page, 'Pause playlist Tavern')).toContainText('Lute')
+  await expect(button(page, 'Pause playlist Tavern')).toHaveAccessibleDescription('Lute')
   await listen(page, 1.5)
   const away = await listen(page, 1.5, async () => {
     await audioTime(page, 0.5)

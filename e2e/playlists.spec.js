@@ -1,12 +1,12 @@
 // Making and arranging playlists.
 import { tone, wavFile } from '../test/sound/make'
-import { button, createBoard, pick, slider, textField } from './support/app'
+import { button, createBoard, faceOf, pick, slider, textField } from './support/app'
 import { createWorld, readStorage, seed } from './support/seed'
 import { expect, test } from './support/test'
 
 const rows = (page) => page.getByRole('button', { name: /^Play track / })
 const expectTracks = (page, names) =>
-  expect(rows(page)).toHaveText(names.map((name) => new RegExp(name)))
+  expect(faceOf(rows(page))).toHaveText(names.map((name) => new RegExp(name)))
 
 async function openTavern(page, names, change) {
   const world = createWorld()
@@ -44,9 +44,9 @@ test('a new playlist takes files and keeps its settings', async ({ page }) => {
 
   await page.reload()
   await expect(button(page, 'Shuffle')).toHaveAttribute('aria-pressed', 'true')
-  await expect(button(page, 'Repeat')).toContainText('One')
+  await expect(button(page, 'Repeat')).toHaveAccessibleDescription('One')
   await expect(slider(page, 'Crossfade')).toHaveAttribute('aria-valuetext', '10 s')
-  await expect(button(page, 'Play track Reel')).toContainText('−1 dB')
+  await expect(button(page, 'Play track Reel')).toHaveAccessibleDescription(/−1 dB/)
 })
 
 test('a drag reorders without playing, and a tap jumps', async ({ page }) => {
@@ -86,10 +86,42 @@ test('Undo keeps a removed track’s file, which otherwise goes with its last pl
   await choose(page, 'Playlist options', 'Delete')
   await expect(page.getByText('Delete “Tavern”?')).toBeVisible()
   await button(page, 'Delete').click()
-  await expect(button(page, 'Play playlist Tavern copy')).toContainText('2 tracks')
+  await expect(button(page, 'Play playlist Tavern copy')).toHaveAccessibleDescription('2 tracks')
   await expect(button(page, 'Play playlist Tavern')).toHaveCount(0)
   const kept = files.slice(0, 2).map((file) => file.localUri)
   expect((await readStorage(page)).audio).toEqual(kept.sort())
+})
+
+test('a playlist takes the media keys, obeys them, and gives them back', async ({ page }) => {
+  // No driver can press a media key, so this calls what the app has registered for each.
+  await page.addInitScript(() => {
+    window.mediaKeys = {}
+    MediaSession.prototype.setActionHandler = (key, run) => (window.mediaKeys[key] = run)
+    const { play } = HTMLMediaElement.prototype
+    HTMLMediaElement.prototype.play = function () {
+      return play.call((window.media = this))
+    }
+  })
+  const pressKey = (key) => page.evaluate((name) => window.mediaKeys[name](), key)
+  const shown = expect.poll(() =>
+    page.evaluate(() => {
+      const { metadata, playbackState } = navigator.mediaSession
+      const { paused, duration } = window.media
+      return [metadata.title, playbackState, paused, duration]
+    }),
+  )
+  await openTavern(page, ['Air', 'Jig'])
+  await button(page, 'Play').click()
+  for (const [key, title, state] of [
+    ['nexttrack', 'Jig', 'playing'],
+    ['pause', 'Jig', 'paused'],
+    ['play', 'Jig', 'playing'],
+  ]) {
+    await pressKey(key)
+    await shown.toEqual([title, state, state === 'paused', 6])
+  }
+  await pressKey('stop')
+  await shown.toEqual([expect.any(String), 'paused', true, NaN])
 })
 
 test('a missing track is skipped, and can be relinked', async ({ page }) => {
