@@ -1,5 +1,6 @@
 // A playlist's player, as a shelf under its tracks or as a pane beside them.
-import { useState } from 'react'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useState } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { adjust, useCatalog } from '@/db/catalog'
 import { tracksOf } from '@/db/select'
@@ -9,6 +10,7 @@ import { secondsText } from '@/lib/wording'
 import { useLive } from '@/playback/live'
 import { Artwork } from '@/ui/Artwork'
 import { TitledFader } from '@/ui/Fader'
+import { useToastLift } from '@/ui/notices'
 import { themed } from '@/ui/paint'
 import { corner, space } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
@@ -53,7 +55,7 @@ function Levels({ playlist }: { playlist: Playlist }) {
           onChange={(volume) => adjust('playlists', playlist.id, { volume })}
         />
       </View>
-      <View style={styles.grow}>
+      <View style={styles.wider}>
         <TitledFader
           label="Crossfade"
           value={draggedMs ?? playlist.crossfadeMs}
@@ -75,8 +77,19 @@ export function PlayerShelf({ playlist }: { playlist: Playlist }) {
   const styles = useStyles()
   const { status, title, durationMs } = useNowPlaying(playlist)
   const roomy = useWindowDimensions().height >= 700
+  // An Undo would otherwise land on top of Next.
+  const [height, setHeight] = useState(0)
+  useFocusEffect(
+    useCallback(() => {
+      useToastLift.setState(height, true)
+      return () => useToastLift.setState(0, true)
+    }, [height]),
+  )
   return (
-    <View style={[styles.shelf, !roomy && styles.lowShelf]}>
+    <View
+      style={[styles.shelf, !roomy && styles.lowShelf]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {roomy ? (
         <View style={styles.identity}>
           <Artwork id={playlist.id} name={playlist.name} size={56} />
@@ -148,8 +161,9 @@ const useStyles = themed((paint) => ({
   lowShelf: { gap: 0, paddingTop: space.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   grow: { flex: 1, minWidth: 0 },
+  wider: { flex: 1.25, minWidth: 0 },
   centred: { textAlign: 'center' },
-  levels: { flexDirection: 'row', gap: space.xl, marginTop: space.md },
+  levels: { flexDirection: 'row', gap: space.lg, marginTop: space.md },
   pane: { width: '44%', maxWidth: 460 },
   paneContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xl },
   cover: {

@@ -11,10 +11,13 @@ import { Button, GlyphButton } from '@/ui/Button'
 import { Gone } from '@/ui/Gone'
 import { Page } from '@/ui/Page'
 import { themed } from '@/ui/paint'
-import { useWidthClass } from '@/ui/width'
+import { useShortWindow } from '@/ui/width'
 import { PlayerPane, PlayerShelf } from './Player'
 import { showPlaylistMenu } from './prompts'
 import { TrackList } from './TrackList'
+
+/** An upright tablet already has room for the cover beside the list. */
+const SIDE_BY_SIDE_FROM = 740
 
 function NoTracks({ playlistId }: { playlistId: string }) {
   return (
@@ -44,9 +47,8 @@ export function PlaylistScreen() {
   const playlist = stored ?? opened
   const boardName = useCatalog(({ boards }) => boards.get(playlist?.boardId ?? '')?.name)
   const isEmpty = useCatalog((catalog) => tracksOf(catalog, playlistId).length === 0)
-  const { width, height } = useWindowDimensions()
-  const widthClass = useWidthClass()
-  const sideBySide = widthClass === 'wide' || (widthClass === 'middle' && width > height)
+  const short = useShortWindow()
+  const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM || short
   if (!playlist || boardName === undefined) return <Gone thing="playlist" />
 
   return (

@@ -33,7 +33,7 @@ export function TrackList({ playlist }: { playlist: Playlist }) {
   return (
     <View style={styles.list}>
       <View style={styles.heading}>
-        <Txt kind="meta" tone="muted" lines={1} style={styles.total}>
+        <Txt kind="meta" tone="muted" lines={2} style={styles.total}>
           {countText(tracks.length, 'track')} · {clockText(totalMs)}
         </Txt>
         {tracks.length > 1 && (

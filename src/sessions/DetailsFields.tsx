@@ -1,6 +1,6 @@
 // The system and title of a session, as Session Start and the recap's editor both ask for them.
-import { useState } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactNode } from 'react'
+import { useWindowDimensions, View } from 'react-native'
 import { nameProblem, tidyName } from '@/lib/names'
 import { feel } from '@/ui/feel'
 import { Field } from '@/ui/Field'
@@ -9,6 +9,7 @@ import { themed } from '@/ui/paint'
 import { Press } from '@/ui/Press'
 import { corner, space } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
+import { useShortWindow } from '@/ui/width'
 import { useFaces } from './card/fonts'
 import { LOOKS } from './card/looks'
 import { SESSION_LIMITS, SYSTEM_NAMES, type GameSystem, type SessionDetails } from './systems'
@@ -44,11 +45,15 @@ interface Props {
   form: ReturnType<typeof useDetailsForm>
   /** Stands in for a title that is left empty. */
   boardName?: string
+  /** Follows the title, or sits beside it on a phone on its side. */
+  action?: ReactNode
 }
 
-export function DetailsFields({ form, boardName }: Props) {
+export function DetailsFields({ form, boardName, action }: Props) {
   const styles = useStyles()
   const lettered = useFaces(DISPLAY_FACES).ready
+  const low = useWindowDimensions().height < 640
+  const short = useShortWindow()
   return (
     <>
       <View role="radiogroup" aria-label="Game system" style={styles.grid}>
@@ -63,6 +68,8 @@ export function DetailsFields({ form, boardName }: Props) {
               label={SYSTEM_NAMES[system]}
               style={[
                 styles.system,
+                low && styles.low,
+                short && styles.narrow,
                 { backgroundColor: dark.ground },
                 chosen && { borderColor: dark.accent },
               ]}
@@ -93,7 +100,12 @@ export function DetailsFields({ form, boardName }: Props) {
       {form.system === 'other' && (
         <Field label="System name" placeholder="Homebrew" {...form.name} />
       )}
-      <Field label="Session title" placeholder={`${boardName} (optional)`} {...form.title} />
+      <View style={[styles.last, short && styles.inRow]}>
+        <View style={short && styles.grow}>
+          <Field label="Session title" placeholder={`${boardName} (optional)`} {...form.title} />
+        </View>
+        {action}
+      </View>
     </>
   )
 }
@@ -110,6 +122,11 @@ const useStyles = themed((paint) => ({
     borderWidth: 2,
     borderColor: paint.hairline,
   },
+  low: { minHeight: 48, paddingVertical: 2 },
+  narrow: { flexBasis: '22%' },
+  last: { gap: space.lg },
+  inRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  grow: { flex: 1 },
   name: { textAlign: 'center' },
   tick: { position: 'absolute', top: space.xs, right: space.xs },
 }))

@@ -25,9 +25,14 @@ function StartTray({ boardId, onClose }: { boardId: string; onClose: () => void 
   }
 
   return (
-    <Tray overline="New session" title="What are you playing?" onClose={onClose}>
-      <DetailsFields form={form} boardName={readRows().boards.get(boardId)?.name} />
-      <Button kind="main" glyph="flag" label="Start" busy={busy} onPress={() => void start()} />
+    <Tray overline="Record a session recap" title="What are you playing?" onClose={onClose}>
+      <DetailsFields
+        form={form}
+        boardName={readRows().boards.get(boardId)?.name}
+        action={
+          <Button kind="main" glyph="flag" label="Start" busy={busy} onPress={() => void start()} />
+        }
+      />
     </Tray>
   )
 }

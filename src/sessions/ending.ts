@@ -28,7 +28,7 @@ async function end(session: GameSession, ending: Ending): Promise<boolean> {
     const answer = await ask({
       overline: systemText(session),
       title: 'Save this short session?',
-      message: `It ran for only ${spokenDuration(ending(session) - session.startedAt)}.`,
+      message: 'It ran for less than a minute. Saving it makes a recap card.',
       answers: { Save: 'main', Discard: 'danger', ...KEEP },
     })
     if (answer === 'Discard' && (await removeSession(session))) {

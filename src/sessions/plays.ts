@@ -31,11 +31,11 @@ async function catchUp(orm: Orm, known: Gathered) {
     .groupBy(...Object.values(ALIKE))
   for (const { times, sequences, ...alike } of added) {
     const key = JSON.stringify(alike)
-    const before = known.series.get(key) ?? { times: [], sequences: [] }
+    const before = known.series.get(key)
     known.series.set(key, {
       ...alike,
-      times: before.times.concat(times),
-      sequences: before.sequences.concat(sequences),
+      times: before?.times.concat(times) ?? times,
+      sequences: before?.sequences.concat(sequences) ?? sequences,
     })
     for (const each of sequences) known.next = Math.max(known.next, each + 1)
   }

@@ -28,9 +28,13 @@ interface Notice {
 
 /** Clears the dock and the bar beneath it. */
 const HEIGHT_ABOVE_BARS = 136
+const HEIGHT_ABOVE_DOCK = 88
 
 const useNotices = create<{ notices: Notice[] }>(() => ({ notices: [] }))
 let lastId = 0
+
+/** The height of a screen's own controls above the dock. Toasts keep clear of them. */
+export const useToastLift = create<number>(() => 0)
 
 const takeDown = (id: number) =>
   useNotices.setState(({ notices }) => ({ notices: notices.filter((each) => each.id !== id) }))
@@ -97,10 +101,11 @@ function Toast({ id, message, problem, action, onLapse }: Notice) {
 export function Notices() {
   const { notices } = useNotices()
   const styles = useStyles()
+  const lift = Math.max(HEIGHT_ABOVE_BARS, HEIGHT_ABOVE_DOCK + useToastLift())
   const { bottom } = useSafeAreaInsets()
   return (
     <AboveTrays>
-      <View role="status" style={[styles.band, { bottom: bottom + HEIGHT_ABOVE_BARS }]}>
+      <View role="status" style={[styles.band, { bottom: bottom + lift }]}>
         {notices.map((notice) => (
           <Toast key={notice.id} {...notice} />
         ))}

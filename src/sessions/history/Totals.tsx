@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   time: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   large: { fontSize: 40, lineHeight: 52 },
   small: { fontSize: 20, lineHeight: 26 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.md },
   figure: { flexGrow: 1 },
   // As tall as the rows that take its place, so that the list does not jump.
   waiting: { minHeight: FAVOURITES * 45 - 1 },

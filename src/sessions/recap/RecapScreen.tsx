@@ -14,7 +14,7 @@ import { notify } from '@/ui/notices'
 import { leaveFor, Page } from '@/ui/Page'
 import { Segments } from '@/ui/Segments'
 import { corner, space } from '@/ui/tokens'
-import { useWidthClass } from '@/ui/width'
+import { useShortWindow, useWidthClass } from '@/ui/width'
 import { contentOf, linesOf } from '../card/content'
 import { LazyCard } from '../card/LazyCard'
 import { LOOKS } from '../card/looks'
@@ -46,6 +46,8 @@ async function deleteSession(session: GameSession) {
 
 /** The header, the finish switch and the buttons, which the card leaves room for. */
 const AROUND_CARD = 230
+/** On a phone on its side, the switch is beside the card. */
+const AROUND_LOW_CARD = 130
 
 function Recap({ session }: { session: GameSession }) {
   const boardName = useCatalog(({ boards }) => boards.get(session.boardId)?.name ?? '')
@@ -56,14 +58,26 @@ function Recap({ session }: { session: GameSession }) {
   )
   const { exportCard, working, stage } = useCardExport()
 
-  const wide = useWidthClass() === 'wide'
+  const short = useShortWindow()
+  const wide = useWidthClass() === 'wide' || short
   const window = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const [measured, setMeasured] = useState<number>()
   const room = (measured ?? window.width - insets.left - insets.right) - space.lg * 2
-  const tallest = within((window.height - AROUND_CARD) * 0.8, 288, 560)
+  const tallest = short
+    ? (window.height - AROUND_LOW_CARD) * 0.8
+    : within((window.height - AROUND_CARD) * 0.8, 288, 560)
   const cardWidth = Math.floor(Math.min(wide ? room / 2 : room, tallest))
   const cramped = window.width < 370
+
+  const finishSwitch = (
+    <Segments
+      label="Finish"
+      options={FINISH_NAMES}
+      value={session.finish}
+      onChange={(finish) => adjust('sessions', session.id, { finish })}
+    />
+  )
 
   const exportButton = (
     way: ExportWay,
@@ -120,14 +134,10 @@ function Recap({ session }: { session: GameSession }) {
               >
                 <LazyCard content={content} width={cardWidth} />
               </View>
-              <Segments
-                label="Finish"
-                options={FINISH_NAMES}
-                value={session.finish}
-                onChange={(finish) => adjust('sessions', session.id, { finish })}
-              />
+              {!short && finishSwitch}
             </View>
             <View style={[styles.details, wide && styles.beside]}>
+              {short && finishSwitch}
               {figures.plays > 0 && <Timeline session={session} figures={figures} />}
               {figures.plays > 0 && <SoundList session={session} sounds={figures.sounds} />}
               <View style={styles.rest}>
