@@ -116,11 +116,14 @@ export function PlayerShelf({ playlist }: { playlist: Playlist }) {
 
 /** What the header, the dock and the pane's own controls take of the window's height. */
 const HEIGHT_BESIDE_COVER = 480
+const PANE_SHARE = 0.44
 
 export function PlayerPane({ playlist }: { playlist: Playlist }) {
   const styles = useStyles()
   const { status, title, durationMs } = useNowPlaying(playlist)
-  const coverSize = within(useWindowDimensions().height - HEIGHT_BESIDE_COVER, 0, 340)
+  const { width, height } = useWindowDimensions()
+  const widest = Math.min(340, Math.floor(width * PANE_SHARE) - space.xl * 2)
+  const coverSize = within(height - HEIGHT_BESIDE_COVER, 0, widest)
   const roomy = coverSize >= 80
   return (
     <View style={styles.pane}>
@@ -164,7 +167,7 @@ const useStyles = themed((paint) => ({
   wider: { flex: 1.25, minWidth: 0 },
   centred: { textAlign: 'center' },
   levels: { flexDirection: 'row', gap: space.lg, marginTop: space.md },
-  pane: { width: '44%', maxWidth: 460 },
+  pane: { width: `${PANE_SHARE * 100}%`, maxWidth: 460 },
   paneContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xl },
   cover: {
     alignSelf: 'center',

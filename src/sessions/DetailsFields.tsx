@@ -89,8 +89,8 @@ export function DetailsFields({ form, boardName, action }: Props) {
                 {SYSTEM_NAMES[system]}
               </Txt>
               {chosen && (
-                <View style={styles.tick}>
-                  <Glyph name="check-circle" size={14} color={dark.accent} />
+                <View style={[styles.tick, { backgroundColor: dark.ground }]}>
+                  <Glyph name="check-circle" size={18} color={dark.accent} />
                 </View>
               )}
             </Press>
@@ -128,5 +128,5 @@ const useStyles = themed((paint) => ({
   inRow: { flexDirection: 'row', alignItems: 'flex-end' },
   grow: { flex: 1 },
   name: { textAlign: 'center' },
-  tick: { position: 'absolute', top: space.xs, right: space.xs },
+  tick: { position: 'absolute', top: -6, right: -6, borderRadius: corner.pill },
 }))

@@ -23,7 +23,7 @@ export function typeSplit(setting: Setting): Block {
     const color =
       card.finish === 'dark'
         ? blend(blend(share.color, inks.muted, 0.15), inks.ground, 0.12)
-        : legibleOn(inks.ground, share.color, 3)
+        : legibleOn(inks.ground, share.color, 3.6)
     return { ...share, color, lettering, percent, fixed, wide: widthOf(share.name, lettering) }
   })
 
