@@ -134,6 +134,12 @@ test.describe('by touch', () => {
   })
 })
 
+test('a phone on its side shows two whole rows of tiles', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 })
+  await openTiles(page, 12)
+  await expect(slider(page, 'Tile 8 volume')).toBeInViewport({ ratio: 1 })
+})
+
 test('a keyboard moves tiles within a filter, and hidden tiles keep their slots', async ({
   page,
 }) => {

@@ -27,9 +27,19 @@
           animation-duration: 0s !important;
         }
       }
+      /* Light around dark, so that it shows on every colour in every theme. */
       :focus-visible {
-        outline: 2px solid #bd863f;
+        outline: 2px solid #f4f1ea;
         outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #1b1916;
+      }
+      input:focus-visible {
+        outline-color: #bd863f;
+        box-shadow: none;
+      }
+      h1:focus-visible {
+        outline: none;
+        box-shadow: none;
       }
     </style>
   </head>

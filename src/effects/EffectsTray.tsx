@@ -19,7 +19,7 @@ interface InRoom {
   effectMix: number
 }
 
-export interface EffectsTrayProps {
+interface EffectsTrayProps {
   board: InRoom
   players: readonly (InRoom & { id: string; state: PlayState })[]
   send: Send

@@ -1,6 +1,6 @@
 // The rooms. `npm run rooms` makes each one's impulse response from its row.
 
-export interface EffectPreset {
+interface EffectPreset {
   id: PresetId
   name: string
   /** How long the sound takes to fall by 60 dB, from 500 Hz to 1 kHz. */

@@ -4,7 +4,7 @@ import { MOST_ROOMS, type RoomChoice } from '@/audio/types'
 type Room = RoomChoice | null
 
 /** A tile or playlist that is sounding. */
-export interface Claim {
+interface Claim {
   /** Its own room, or else its board's. */
   wanted: Room
   /** Its board's room. */

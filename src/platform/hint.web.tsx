@@ -10,6 +10,12 @@ const SHOWN = { display: 'contents', pointerEvents: 'none' } as const
 /** Shows the press at once, as a phone does, and renders its release only after the click. */
 const PROMPT = { delayPressIn: 0, delayPressOut: 1 }
 
+// Raised while it has focus, or what is shown would cover its ring.
+const layerStyle = (state: object) => [
+  styles.layer,
+  'focused' in state && !!state.focused && styles.raised,
+]
+
 export function HintedPressable({ accessibilityHint = '', style, children, ...rest }: Props) {
   // react-native-web drops both `accessibilityHint` and `aria-description`.
   const describe = (button: View | null) => {
@@ -17,7 +23,7 @@ export function HintedPressable({ accessibilityHint = '', style, children, ...re
   }
   return (
     <View style={style}>
-      <Pressable ref={describe} style={styles.layer} {...PROMPT} {...rest} />
+      <Pressable ref={describe} style={layerStyle} {...PROMPT} {...rest} />
       <div aria-hidden style={SHOWN}>
         {children}
       </div>
@@ -29,4 +35,7 @@ export const tipProps = (name: string): object => ({
   onMouseEnter: ({ currentTarget }: MouseEvent<HTMLElement>) => (currentTarget.title = name),
 })
 
-const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, borderRadius: 'inherit' } })
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, borderRadius: 'inherit' },
+  raised: { zIndex: 1 },
+})

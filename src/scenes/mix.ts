@@ -25,7 +25,7 @@ export function mixNow(catalog: Catalog, live: Live, board: Soundboard): SceneMi
   }
 }
 
-export interface SceneChange {
+interface SceneChange {
   levels: Patch[]
   start: string[]
   stop: string[]

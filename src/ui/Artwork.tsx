@@ -12,7 +12,10 @@ const HUES = ['#c4583d', '#b98236', '#6f9148', '#2f8f84', '#3f74b0', '#7760b8', 
 const INK = PAINTS.dark.onCover
 const SHADE = '#0f0c0a'
 
-const initialOf = (name: string) => splitGraphemes(name).next().value?.toUpperCase()
+function initialOf(name: string) {
+  const [initial] = splitGraphemes(name)
+  return initial?.toUpperCase()
+}
 
 /** The same hue for the same id, so a rename keeps it. */
 export const hueFor = (id: string) => HUES[hashOf(id) % HUES.length] ?? PAINTS.dark.accent

@@ -1,11 +1,11 @@
 // What a screen shows in place of its content: nothing yet, a failure, or a wait.
 import type { ReactNode } from 'react'
-import { ActivityIndicator, ScrollView, View } from 'react-native'
+import { ActivityIndicator, ScrollView, useWindowDimensions, View } from 'react-native'
 import { Glyph, type GlyphName } from './Glyph'
 import { themed, usePaint } from './paint'
 import { space } from './tokens'
 import { Txt } from './Txt'
-import { useShortWindow } from './width'
+import { useShortWindow, useTextScale } from './width'
 
 interface Props {
   glyph: GlyphName
@@ -16,12 +16,16 @@ interface Props {
   children?: ReactNode
 }
 
+/** Below it, the picture would push the buttons out of sight. */
+const LEAST_HEIGHT_FOR_PICTURE = 640
+
 export function Blank({ glyph, title, message, children }: Props) {
   const styles = useStyles()
   const short = useShortWindow()
+  const roomy = useWindowDimensions().height / useTextScale() >= LEAST_HEIGHT_FOR_PICTURE
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-      {!short && (
+      {roomy && (
         <View style={styles.ring}>
           <View style={styles.disc}>
             <Glyph name={glyph} size={32} tone="accentInk" />

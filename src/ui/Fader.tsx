@@ -7,7 +7,7 @@ import { themed, usePaint } from './paint'
 import { corner, THUMB } from './tokens'
 import { Txt } from './Txt'
 
-export interface FaderProps {
+interface FaderProps {
   label: string
   value: number
   min?: number

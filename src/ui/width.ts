@@ -4,7 +4,7 @@ import { create } from 'zustand'
 import { within } from '@/lib/numbers'
 import { LARGEST_TEXT_SCALE } from './tokens'
 
-export type WidthClass = 'narrow' | 'middle' | 'wide'
+type WidthClass = 'narrow' | 'middle' | 'wide'
 
 export function useWidthClass(): WidthClass {
   const { width } = useWindowDimensions()

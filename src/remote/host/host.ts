@@ -21,7 +21,7 @@ export interface Stage {
   apply(command: Command): void
 }
 
-export interface JoinedClient {
+interface JoinedClient {
   id: string
   deviceName: string
   address: string

@@ -44,7 +44,7 @@ export interface Link {
   close(): void
 }
 
-export interface LinkEvents {
+interface LinkEvents {
   opened(): void
   state(payload: unknown): void
   /** Also when it never opened. `byHost` means on purpose, so that trying again is no use. */
