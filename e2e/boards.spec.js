@@ -134,10 +134,21 @@ test.describe('by touch', () => {
   })
 })
 
-test('a phone on its side shows two whole rows of tiles', async ({ page }) => {
+test('a phone on its side shows two rows of tiles, and follows one moved by keyboard', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 844, height: 390 })
-  await openTiles(page, 12)
+  await openTiles(page, 40)
   await expect(slider(page, 'Tile 8 volume')).toBeInViewport({ ratio: 1 })
+
+  await button(page, 'Play Tile 1').focus()
+  for (let row = 1; row <= 8; row++) {
+    await page.keyboard.press('Alt+ArrowDown')
+    const before = (order) => order[order.indexOf(1) - 1]
+    await expect.poll(async () => before(await numbers(page))).toBe(4 * row + 1)
+  }
+  await expect(button(page, 'Play Tile 1')).toBeFocused()
+  await expect(button(page, 'Play Tile 1')).toBeInViewport()
 })
 
 test('a keyboard moves tiles within a filter, and hidden tiles keep their slots', async ({
@@ -156,6 +167,8 @@ test('a keyboard moves tiles within a filter, and hidden tiles keep their slots'
   await textField(page, 'Search this board').pressSequentially('tile 5')
   await expect.poll(() => numbers(page)).toEqual([5])
   await expect(page.getByText('Nothing playing')).toBeVisible()
+  await page.keyboard.press('Escape')
+  await expect(button(page, 'Search')).toBeFocused()
 })
 
 test('acceptance check 5: a custom type colours its tile, and its name is unique', async ({

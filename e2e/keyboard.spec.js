@@ -102,7 +102,7 @@ test('a whole game night needs only the keyboard', async ({ page }) => {
   await backOn('Save PNG')
 
   await press('Back')
-  await backOn('Start Session')
+  await backOn('New playlist')
   await press('Back')
   await backOn('Open Crypt')
   await tabTo(tab(page, 'Remote'))

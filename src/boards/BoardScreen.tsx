@@ -66,7 +66,13 @@ function Board({ id, name }: NamedBoard) {
 
   const searchBox = query !== null && (
     <View style={styles.search}>
-      <SearchBox autoFocus label="Search this board" value={query} onChangeText={setQuery} />
+      <SearchBox
+        autoFocus
+        label="Search this board"
+        value={query}
+        onChangeText={setQuery}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && setQuery(null)}
+      />
     </View>
   )
 

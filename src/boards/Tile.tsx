@@ -129,7 +129,15 @@ export function Tile(props: Props) {
 const useStyles = themed((paint) => ({
   tile: { flex: 1, borderRadius: corner.card, borderWidth: 1 },
   missing: { borderStyle: 'dashed', borderColor: paint.muted },
-  face: { flex: 1, paddingTop: 10, paddingHorizontal: space.md, borderRadius: corner.card },
+  face: {
+    flex: 1,
+    paddingTop: 10,
+    paddingHorizontal: space.md,
+    // Reaches under the slider, so that a focus ring clears the small print.
+    paddingBottom: 6,
+    marginBottom: -6,
+    borderRadius: corner.card,
+  },
   lowFace: { paddingTop: 6, paddingLeft: 48 },
   overDisc: { position: 'absolute', bottom: THUMB, width: 48, height: THUMB },
   left: { left: 0 },

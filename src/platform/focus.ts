@@ -3,5 +3,5 @@
 /** Call it when a screen comes to the front. */
 export const focusScreen = () => {}
 
-/** Call it when a control that may have lost focus can hold it again. */
+/** Call it after a control that may have held focus was disabled or removed. */
 export const recoverFocus = () => {}

@@ -75,7 +75,7 @@ function Summary() {
 
 function Transport() {
   const state = useLive(({ playlist }) => playlist?.state)
-  const roomy = useWindowDimensions().width / useTextScale() >= 360
+  const roomy = useWindowDimensions().width >= 280 + 80 * useTextScale()
   if (!state) return null
   const playing = state === 'playing'
   return (

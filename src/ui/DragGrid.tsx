@@ -101,8 +101,14 @@ export function DragGrid(props: Props) {
   const nudge = useLatest((id: string, key: string) => {
     const keys = { ArrowLeft: -1, ArrowRight: 1, ArrowUp: -columns, ArrowDown: columns }
     const step = ({ ...keys, earlier: -1, later: 1 } as Record<string, number>)[key]
-    if (step) onMove?.(id, within(ids.indexOf(id) + step, 0, count - 1))
-    return step !== undefined
+    if (!step || !onMove) return step !== undefined
+    const to = within(ids.indexOf(id) + step, 0, count - 1)
+    onMove(id, to)
+    // The view follows, or the cell would be unmounted with the focus on it.
+    const { top, height } = view.current
+    const { y } = slotOrigin(shape, to)
+    list.current?.scrollTo({ y: within(top, y + cellHeight - height, y), animated: false })
+    return true
   })
 
   const rowsShown = Math.ceil(screen.height / rowHeight)

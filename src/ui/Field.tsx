@@ -1,4 +1,6 @@
+import { useEffect } from 'react'
 import { View, type TextInputProps } from 'react-native'
+import { recoverFocus } from '@/platform/focus'
 import { TrayAwareInput } from '@/platform/tray'
 import { GlyphButton } from './Button'
 import { Glyph } from './Glyph'
@@ -51,6 +53,7 @@ export const Problem = ({ text }: { text?: string | null }) =>
 
 export function SearchBox(props: InputProps) {
   const styles = useStyles()
+  useEffect(() => recoverFocus, [])
   return (
     <View style={styles.search}>
       <Input
