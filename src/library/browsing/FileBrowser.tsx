@@ -1,7 +1,7 @@
 // The search box, filters and list that the Library tab and its picker share.
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useEffect, useRef, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { readRows } from '@/db/catalog'
 import type { AudioFile } from '@/db/tables'
 import { numberText } from '@/lib/wording'
@@ -17,30 +17,13 @@ import { openTray } from '@/ui/trays'
 import { Txt } from '@/ui/Txt'
 import { useLatest } from '@/ui/useLatest'
 import { lastFolder } from '../naming'
-import { FILE_ROW_HEIGHT, FileRow } from './FileRow'
+import { FileRow } from './FileRow'
 import { FILTERS, foldersOf, ORDERS, WHOLE_LIBRARY, type ListView } from './listing'
 import type { Listing } from './useListing'
+import { useReach } from './useReach'
 
 /** A new search is a new list, not rows added above the ones in view. */
 const NO_ANCHOR = { disabled: true }
-
-/** The least height that the heading, search box, filters and bars take. */
-const AROUND_LIST = 250
-
-/** The list lays out every row that it is given, so it gets a windowful, and more as it scrolls. */
-function useReach({ view, files }: Listing) {
-  const windowful = Math.max(
-    1,
-    Math.ceil((useWindowDimensions().height - AROUND_LIST) / FILE_ROW_HEIGHT),
-  )
-  const [reach, setReach] = useState({ view, rows: 0 })
-  const rows = Math.max(windowful, reach.view === view ? reach.rows : 0)
-  const data = useMemo(() => files.slice(0, rows), [files, rows])
-  const reachFurther = () => {
-    if (rows < files.length) startTransition(() => setReach({ view, rows: rows * 4 }))
-  }
-  return { data, reachFurther }
-}
 
 function chooseFolder({ change }: Listing) {
   const folders = [{ path: null, count: readRows().audioFiles.size }, ...foldersOf(readRows())]
