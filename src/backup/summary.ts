@@ -6,7 +6,7 @@ import { countText } from '@/lib/wording'
 import type { Rows } from './manifest'
 import type { Merge } from './merging'
 
-export interface BoardLine {
+interface BoardLine {
   id: string
   name: string
   isNew: boolean

@@ -56,7 +56,7 @@ async function trueExtension(file: ByteSource, afterTags: number): Promise<Exten
   throw afterTags > 0 ? damaged() : new Refusal(`It is not audio. Use ${ACCEPTED}.`)
 }
 
-export interface Identity extends Stream {
+interface Identity extends Stream {
   extension: Extension
   title: string | null
 }

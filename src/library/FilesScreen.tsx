@@ -18,6 +18,7 @@ import { corner, space, THUMB } from '@/ui/tokens'
 import { Tray } from '@/ui/Tray'
 import { openTray } from '@/ui/trays'
 import { Txt } from '@/ui/Txt'
+import { useShortWindow } from '@/ui/width'
 import { addTo } from './adding'
 import { stopAudition } from './audition'
 import { AuditionBar } from './AuditionControls'
@@ -28,7 +29,8 @@ import { useListing, type Listing } from './browsing/useListing'
 import { ACCEPTED } from '@/formats/types'
 import { filesText, WorkMeter } from './importing/ImportTray'
 import { showImport, useImport } from './importing/stage'
-import { checkStoredFiles, relinkFolder } from './missing'
+import { checkStoredFiles } from './missing'
+import { relinkFolder } from './relinking'
 import { StorageRows } from './StorageRows'
 import { filesWithIds, missingFiles, storedBytes } from './usage'
 
@@ -120,6 +122,7 @@ function TickedBar({ listing, onDone }: { listing: Listing; onDone: () => void }
 
 export function FilesScreen() {
   const listing = useListing()
+  const short = useShortWindow()
   const [wantsTicks, setTicking] = useState(false)
   const ticking = wantsTicks && listing.total > 0
 
@@ -175,7 +178,7 @@ export function FilesScreen() {
           onOpen={showFile}
           onLongPress={tickByHolding}
         >
-          <Summary files={listing.files} busy={ticking || listing.view.query !== ''} />
+          {!short && <Summary files={listing.files} busy={ticking || listing.view.query !== ''} />}
         </FileBrowser>
       )}
       <AuditionBar />

@@ -10,7 +10,7 @@ import { ListRow, RowGroup } from '@/ui/Rows'
 import { space } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
 import { askToDeleteFiles } from './browsing/fileActions'
-import { relinkFolder } from './missing'
+import { relinkFolder } from './relinking'
 import { missingFiles, storedBytes, unusedFiles } from './usage'
 
 export function StorageRows() {

@@ -12,7 +12,7 @@ import { firstChoice } from './importing/review'
 import { importOne } from './importing/single'
 import { releaseFiles } from './release'
 
-export type WayIn = 'files' | 'folder' | 'library'
+type WayIn = 'files' | 'folder' | 'library'
 
 /** Adds files that are stored already, without copying them. Resolves to whether it did. */
 export async function addStored(to: Destination, files: readonly AudioFile[]): Promise<boolean> {

@@ -26,7 +26,7 @@ export function sharesOf(whole: Watcher): () => Watcher {
 }
 
 /** An address that a media player can open, until it is released. */
-export interface Loan {
+interface Loan {
   uri: string
   release(): void
 }

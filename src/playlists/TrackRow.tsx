@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { useCatalog } from '@/db/catalog'
 import { tracksOf } from '@/db/select'
-import { relink } from '@/library/missing'
+import { relink } from '@/library/relinking'
 import { lengthText } from '@/lib/wording'
 import { useLive } from '@/playback/live'
 import { GlyphButton } from '@/ui/Button'

@@ -2,7 +2,7 @@
 import { View } from 'react-native'
 import { adjust, useCatalog } from '@/db/catalog'
 import { tracksOf } from '@/db/select'
-import { relink } from '@/library/missing'
+import { relink } from '@/library/relinking'
 import { TitledFader } from '@/ui/Fader'
 import { ListRow, RowGroup } from '@/ui/Rows'
 import { Tray } from '@/ui/Tray'

@@ -13,7 +13,7 @@ import { Waveform } from '@/ui/Waveform'
 import { useWidthClass } from '@/ui/width'
 import { storedSound } from '../audition'
 import { AuditionButton } from '../AuditionControls'
-import { relink } from '../missing'
+import { relink } from '../relinking'
 import { lastFolder } from '../naming'
 import { countUses } from '../usage'
 

@@ -72,7 +72,7 @@ export function withEdit(
 }
 
 /** A folder's heading, which stands for all of its files, or one file. */
-export type ReviewLine = { folder: string | null; entries: Entry[] } | { entry: Entry }
+type ReviewLine = { folder: string | null; entries: Entry[] } | { entry: Entry }
 
 export function linesOf(entries: readonly Entry[]): ReviewLine[] {
   const folders = new Map<string | null, Entry[]>()
