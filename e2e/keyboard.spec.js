@@ -102,7 +102,7 @@ test('a whole game night needs only the keyboard', async ({ page }) => {
   await backOn('Save PNG')
 
   await press('Back')
-  await backOn('New playlist')
+  await expect(page.getByRole('main').locator(':focus')).toBeVisible()
   await press('Back')
   await backOn('Open Crypt')
   await tabTo(tab(page, 'Remote'))

@@ -1,10 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useShallow } from 'zustand/react/shallow'
 import { useCatalog } from '@/db/catalog'
-import { playersOf, typesOf } from '@/db/select'
+import { playersOf } from '@/db/select'
 import { addToBoard } from '@/library/adding'
 import { MIXER_PANEL_WIDTH, MixerPanel } from '@/playback/Mixer'
 import { PlaylistStrip } from '@/playlists/PlaylistStrip'
@@ -19,7 +17,6 @@ import { useShortWindow, useWidthClass } from '@/ui/width'
 import type { NamedBoard } from './boardActions'
 import { showBoardMenu } from './boardMenu'
 import { renderBoardTile } from './BoardTile'
-import { visibleTiles, type TileFilter } from './filter'
 import { NoMatches, NoSounds } from './NoTiles'
 import { select, useSelection } from './selection'
 import { SelectionBar } from './SelectionBar'
@@ -27,6 +24,7 @@ import { moveVisibleTile } from './tileActions'
 import { TileGrid } from './TileGrid'
 import { TypeChips } from './TypeChips'
 import { useOpenBoard } from './useOpenBoard'
+import { useTileFilter } from './useTileFilter'
 
 export function BoardScreen() {
   const { boardId } = useLocalSearchParams<{ boardId: string }>()
@@ -45,24 +43,9 @@ function Board({ id, name }: NamedBoard) {
   const insets = useSafeAreaInsets()
   const width = useWindowDimensions().width - insets.left - insets.right
   const selected = useSelection()
-  const [query, setQuery] = useState<string | null>(null)
-  const [chosenType, setChosenType] = useState<TileFilter['typeId']>()
-
-  const types = useCatalog((catalog) => typesOf(catalog, id))
   const hasTiles = useCatalog((catalog) => playersOf(catalog, id).length > 0)
-  const anyUntyped = useCatalog((catalog) => playersOf(catalog, id).some((tile) => !tile.typeId))
-  // A filter whose chip has gone would hide every tile with no way to see why.
-  const hasChip = chosenType === null ? anyUntyped : types.some((type) => type.id === chosenType)
-  const filter = { typeId: hasChip ? chosenType : undefined, query: query ?? '' }
-  const ids = useCatalog(
-    useShallow((catalog) => visibleTiles(playersOf(catalog, id), filter).map((tile) => tile.id)),
-  )
+  const { ids, query, setQuery, ...filter } = useTileFilter(id)
   useOpenBoard(id, ids)
-
-  const clearFilter = () => {
-    setQuery(null)
-    setChosenType(undefined)
-  }
 
   const searchBox = query !== null && (
     <View style={styles.search}>
@@ -114,13 +97,7 @@ function Board({ id, name }: NamedBoard) {
         <View style={styles.rest}>
           <View style={styles.filters}>
             <View style={styles.rest}>
-              <TypeChips
-                boardId={id}
-                types={types}
-                anyUntyped={anyUntyped}
-                chosen={filter.typeId}
-                onChoose={setChosenType}
-              />
+              <TypeChips boardId={id} {...filter.chips} />
             </View>
             {short && (
               <View style={styles.scenes}>
@@ -138,14 +115,14 @@ function Board({ id, name }: NamedBoard) {
           {!short && searchBox}
           {ids.length > 0 ? (
             <TileGrid
-              key={`${filter.typeId} ${filter.query}`}
+              key={filter.key}
               ids={ids}
               width={withMixer ? width - MIXER_PANEL_WIDTH : width}
               renderCell={renderBoardTile}
               onMove={(playerId, to) => moveVisibleTile(id, ids, playerId, to)}
             />
           ) : hasTiles ? (
-            <NoMatches onClear={clearFilter} />
+            <NoMatches onClear={filter.clear} />
           ) : (
             <NoSounds boardId={id} />
           )}

@@ -1,5 +1,6 @@
 import { fireEvent } from '@testing-library/react-native'
 import { activateKeepAwakeAsync } from 'expo-keep-awake'
+import { Dimensions } from 'react-native'
 import {
   act,
   createWorld,
@@ -14,6 +15,7 @@ import {
 import { tone } from '@test/sound/make'
 import { fakeEngine } from '@test/standins/fakeEngine'
 import { setHeld } from '@/playback/voices'
+import { useShortWindow } from '@/ui/width'
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -80,4 +82,18 @@ test('a screen reader can move a tile and set its volume', async () => {
 test.each([true, false])('an open board keeps the screen awake: %s', async (keepAwake) => {
   await openBoard({ keepAwake })
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(keepAwake ? 1 : 0)
+})
+
+test('a tile tells its details once, and still plays when the phone is turned', async () => {
+  await openBoard()
+  expect(await find('button', 'Play Rain')).toHaveProp('accessibilityHint', 'SFX, loops, 0.1 s')
+
+  const upright = Dimensions.get('window')
+  const turn = (window) => act(async () => Dimensions.set({ window }))
+  await turn({ ...upright, width: 844, height: 390 })
+  expect(useShortWindow.getState()).toBe(true)
+  await press('Play Rain')
+  await find('button', 'Stop Rain')
+  await turn(upright)
+  expect(useShortWindow.getState()).toBe(false)
 })

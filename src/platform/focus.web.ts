@@ -31,12 +31,15 @@ export function recoverFocus() {
   next?.focus({ preventScroll: true })
 }
 
-export function focusScreen() {
-  if (trail.length === 0) return
+export function focusScreen(screen: unknown) {
+  if (!(screen instanceof HTMLElement)) return
+  screen.inert = false
   // The bars outlive every screen, and would otherwise take focus from this one.
   trail = trail.filter((held) => held === document.activeElement || !held.closest('nav'))
   // A frame later, so that measuring never lays the new screen out twice.
-  requestAnimationFrame(() => setTimeout(recoverFocus))
+  if (trail.length > 0) requestAnimationFrame(() => setTimeout(recoverFocus))
+  // A tab that is left is only covered, so Tab would still reach its controls.
+  return () => void (screen.inert = true)
 }
 
 /** Moves focus into a sheet, unless one of its fields has taken it. */

@@ -1,6 +1,6 @@
 // The frame of every screen. The dock and the bars below it belong to the shell.
 import { router, useFocusEffect, type Href } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useCallback, useRef, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { focusScreen } from '@/platform/focus'
@@ -39,11 +39,13 @@ export function Page(props: PageProps) {
   const { top, left, right } = useSafeAreaInsets()
   const calm = useCalm()
   const short = useShortWindow()
-  useFocusEffect(focusScreen)
+  const screen = useRef<View>(null)
+  useFocusEffect(useCallback(() => focusScreen(screen.current), []))
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {hue && <Halo hue={hue} />}
       <View
+        ref={screen}
         style={[
           styles.column,
           !fullWidth && styles.readable,
