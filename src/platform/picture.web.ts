@@ -7,9 +7,21 @@ export const openPermissions = undefined
 
 export const layoutWidthFor = (pixels: number) => pixels
 
+/** Everything on the page that neither holds `element` nor lies inside it. */
+function othersThan(element: Element): Element[] {
+  const parent = element.parentElement
+  if (!parent || element === document.body) return []
+  return [...Array.from(parent.children).filter((each) => each !== element), ...othersThan(parent)]
+}
+
 export async function takePicture(view: View, size: PixelSize): Picture {
   const { captureRef } = await import('react-native-view-shot')
-  return captureRef(view, { format: 'png', result: 'base64', ...size })
+  // The capture begins by copying the whole page, apart from what is marked.
+  const others = view instanceof Element ? othersThan(view) : []
+  const mark = (on: boolean) =>
+    others.forEach((each) => each.toggleAttribute('data-html2canvas-ignore', on))
+  mark(true)
+  return captureRef(view, { format: 'png', result: 'base64', ...size }).finally(() => mark(false))
 }
 
 const blobOf = async (picture: Picture) =>
