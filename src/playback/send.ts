@@ -31,8 +31,7 @@ function chooseRoom({ effectId, mix, playerId }: Extract<Command, { t: 'effect' 
   else if (boardId) adjust('boards', boardId, { boardEffectId: effectId, boardEffectMix: mix })
 }
 
-/** Resolves once the new order is stored and shown, or has failed. */
-export const moveTile = (playerId: string, position: number) =>
+const moveTile = (playerId: string, position: number) =>
   save((catalog) => {
     const player = catalog.players.get(playerId)
     if (!player) return []

@@ -5,7 +5,7 @@ import { within } from '@/lib/numbers'
 /** How many equal stretches a session's timeline has. */
 export const STRETCHES = 48
 export const TOP_SOUNDS = 5
-export const MOST_SHARES = 6
+const MOST_SHARES = 6
 
 const MERGED = { name: 'Other', color: '#7f8ea3' }
 
