@@ -1,7 +1,7 @@
 // Builds the browser app into dist/web, and the local server that serves it into dist/desktop.mjs.
 import { join } from 'node:path'
 import { build } from 'esbuild'
-import { orderScripts } from './page.mjs'
+import { arrangePage } from './page.mjs'
 import { ROOT, run, whenChanged } from './run.mjs'
 
 const CONFIG = [
@@ -28,5 +28,5 @@ await whenChanged('dist/.built', [...CONFIG, ...SOURCE], () => {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
   })
-  orderScripts(join(ROOT, 'dist/web'))
+  arrangePage(join(ROOT, 'dist/web'))
 })

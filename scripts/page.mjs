@@ -1,16 +1,25 @@
-// Orders the exported page's scripts. The small entry runs first and opens the database, while the
-// browser reads the screens' scripts on other threads. Expo would put the shared script before the
-// entry, and fetch the screens only once the entry had asked for them.
+// Arranges the exported page so that the parts of launch overlap. SQLite's worker starts first. The
+// small entry then opens the database, while the browser reads the screens' scripts on other threads.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 const SCRIPTS = '_expo/static/js/web'
 
-export function orderScripts(folder) {
+export function arrangePage(folder) {
+  const names = readdirSync(join(folder, SCRIPTS))
+  const address = (chunk) => {
+    const name = names.find((each) => each.startsWith(`${chunk}-`) && each.endsWith('.js'))
+    if (!name) throw new Error(`The export has no ${chunk} script.`)
+    return `/${SCRIPTS}/${name}`
+  }
+  const script = (chunk) => `<script src="${address(chunk)}" defer></script>`
+  // Our patch to expo-sqlite takes this worker over.
+  const worker = `<script>sqliteWorker = new Worker('${address('worker')}')</script>`
+
   const file = join(folder, 'index.html')
   const page = readFileSync(file, 'utf8')
-  const [shared] = page.match(/<script src="[^"]*\/__common-[^>]*><\/script>/)
-  const screens = readdirSync(join(folder, SCRIPTS)).find((name) => /^entry-\w+\.js$/.test(name))
-  const last = `${shared}<script src="/${SCRIPTS}/${screens}" defer></script></body>`
-  writeFileSync(file, page.replace(shared, '').replace('</body>', last))
+    .replace('<title>', `${worker}<title>`)
+    .replace(script('__common'), '')
+    .replace('</body>', `${script('__common')}${script('entry')}</body>`)
+  writeFileSync(file, page)
 }

@@ -26,8 +26,7 @@ const unsaved = new Map<string, Change>()
 const publish = () => useCatalog.setState(withChanges(stored, [...unsaved.values()]), true)
 
 export async function openCatalog(): Promise<void> {
-  await connect()
-  stored = await inTurn(readCatalog)
+  stored = await connect(readCatalog)
   publish()
   if (stored.settings.size === 0) await saveOrThrow([put('settings', [DEFAULT_PREFERENCES])])
 }

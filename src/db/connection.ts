@@ -2,7 +2,7 @@
 // fail and take unrelated writes down with them.
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite'
-import { migrate } from './migrate'
+import { checkedVersion, DATABASE_VERSION, migrate } from './migrate'
 
 export const DATABASE_NAME = 'soundboard.db'
 
@@ -26,24 +26,32 @@ async function execute(sqlite: SQLiteDatabase, source: string, params: SQLiteBin
   }
 }
 
-export async function connect(): Promise<void> {
+/** Opens the database, and returns what `read` finds in it. */
+export async function connect<Rows>(read: (orm: Orm) => Promise<Rows>): Promise<Rows> {
   await queue
   await connection?.sqlite.closeAsync()
   connection = undefined
   const sqlite = await openDatabaseAsync(DATABASE_NAME)
+  const orm = drizzle(async (source, params: SQLiteBindValue[], method) => {
+    const rows = await execute(sqlite, source, params)
+    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] }
+  })
+  // Read beside the check, so that SQLite never idles. It is thrown away if the format is old.
+  const version = checkedVersion(
+    async (source) => (await execute(sqlite, source, []))[0] as number[],
+  )
+  const rows = read(orm)
+  await Promise.allSettled([version, rows])
   try {
-    await migrate(sqlite, async (source) => (await execute(sqlite, source, []))[0] as number[])
+    await migrate(sqlite, await version)
     // Grouping thousands of plays would otherwise go through a temporary file.
     await sqlite.execAsync('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY')
   } catch (error) {
     await sqlite.closeAsync()
     throw error
   }
-  const orm = drizzle(async (source, params: SQLiteBindValue[], method) => {
-    const rows = await execute(sqlite, source, params)
-    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] }
-  })
   connection = { sqlite, orm }
+  return (await version) === DATABASE_VERSION ? rows : inTurn(read)
 }
 
 /** Runs `work` with the database to itself. It must not call this again, or `save`. */

@@ -19,11 +19,8 @@ async function refuseIfAudioRemains() {
   throw new Error('The database is empty or gone, but your audio is still here.')
 }
 
-/** `ask` gives the first row of a query. */
-export async function migrate(
-  sqlite: SQLiteDatabase,
-  ask: (source: string) => Promise<number[]>,
-): Promise<void> {
+/** The format of a database that is fit to open. `ask` gives the first row of a query. */
+export async function checkedVersion(ask: (source: string) => Promise<number[]>): Promise<number> {
   // Both are asked at once. An empty or newer database may fail the second, which is then not read.
   const version = ask('PRAGMA user_version')
   const health = ask(HEALTH)
@@ -35,7 +32,10 @@ export async function migrate(
   const [settings, whole] = found === 0 ? [0, 1] : await health
   if (!whole) throw new Error('The database is damaged.')
   if (!settings) await refuseIfAudioRemains()
+  return found
+}
 
+export async function migrate(sqlite: SQLiteDatabase, found: number): Promise<void> {
   for (const [index, step] of steps.entries()) {
     if (index < found) continue
     await sqlite.withTransactionAsync(() =>

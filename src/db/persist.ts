@@ -12,13 +12,13 @@ export const ROWS_A_STATEMENT = 500
 type KeyedTable = SQLiteTable & { id: SQLiteColumn }
 
 export async function readCatalog(orm: Orm): Promise<Catalog> {
-  const entries = await Promise.all(
-    TABLE_NAMES.map(async (name) => {
-      const rows = await orm.select().from(TABLES[name])
-      return [name, new Map(rows.map((row) => [row.id, row]))] as const
-    }),
-  )
-  return Object.fromEntries(entries) as unknown as Catalog
+  const reads = TABLE_NAMES.map(async (name) => {
+    const rows = await orm.select().from(TABLES[name])
+    return [name, new Map(rows.map((row) => [row.id, row]))] as const
+  })
+  // A failure must not leave the others running into a migration.
+  await Promise.allSettled(reads)
+  return Object.fromEntries(await Promise.all(reads)) as unknown as Catalog
 }
 
 /** An upsert, not REPLACE, which would delete the old row and cascade to its children. */

@@ -1,5 +1,2 @@
-// Starts SQLite's worker, which gets ready while the browser reads the screens' scripts.
-import 'expo-sqlite'
-
-// By then those scripts have run: scripts/page.mjs puts them in the page.
+// The screens are scripts of their own, which have run by then: see scripts/page.mjs.
 addEventListener('DOMContentLoaded', () => void import('expo-router/entry'))

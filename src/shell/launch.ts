@@ -1,4 +1,5 @@
 // Waits for the user's data, then starts what runs for the life of the app.
+import { soundEngine } from '@/audio/engine'
 import { readRows, saveFailed } from '@/db/catalog'
 import { startEffects } from '@/effects/start'
 import { causeText } from '@/lib/wording'
@@ -14,6 +15,8 @@ import { openData, useLaunch } from './opening'
 
 export async function launch() {
   if (useLaunch.getState().step === 'failed') useLaunch.setState({ step: 'opening' }, true)
+  // Takes a while to make, which is free now.
+  soundEngine()
   // Nothing below this may run on data that did not open: clean-up would take it for empty.
   try {
     await Promise.all([openData(), loadTypefaces()])
