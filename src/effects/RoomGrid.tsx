@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native'
+import { WIDEST_TRAY } from '@/platform/trayShape'
 import { feel } from '@/ui/feel'
 import { Glyph } from '@/ui/Glyph'
 import { themed } from '@/ui/paint'
@@ -21,7 +22,7 @@ interface Props {
 /** None and every room, each with how long it rings. */
 export function RoomGrid({ chosen, onChoose }: Props) {
   const styles = useStyles()
-  const room = useWindowDimensions().width / useTextScale()
+  const room = Math.min(useWindowDimensions().width, WIDEST_TRAY) / useTextScale()
   const columns = room < 360 ? 2 : room < 560 ? 3 : 4
   return (
     <View role="radiogroup" aria-label="Room" style={styles.grid}>

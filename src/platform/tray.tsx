@@ -6,7 +6,7 @@ import BottomSheet, {
   useBottomSheetInternal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
-import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import {
   BackHandler,
   Keyboard,
@@ -18,19 +18,10 @@ import {
 } from 'react-native'
 import Animated, { FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { WIDEST_TRAY, type TrayFrameProps } from './trayShape'
 
 export { Fragment as AboveTrays } from 'react'
 
-export interface TrayFrameProps {
-  label: string
-  colors: { sheet: string; muted: string; scrim: string; hairline: string }
-  /** A fixed tall frame whose content scrolls by itself, as a long list does. */
-  tall?: boolean
-  onClose: () => void
-  children: ReactNode
-}
-
-const MOST_WIDTH = 560
 const LEAVING = FadeOut.duration(120)
 /** The default spring takes touches for long after the sheet looks gone. */
 const SLIDE = { duration: 220 }
@@ -104,7 +95,7 @@ export function TrayFrame({ label, colors, tall, onClose, children }: TrayFrameP
         animationConfigs={SLIDE}
         keyboardBlurBehavior="restore"
         topInset={insets.top}
-        style={{ marginHorizontal: Math.max(0, (width - MOST_WIDTH) / 2) }}
+        style={{ marginHorizontal: Math.max(0, (width - WIDEST_TRAY) / 2) }}
         backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: 20 }}
         handleIndicatorStyle={{ backgroundColor: colors.muted }}
         backdropComponent={Backdrop}

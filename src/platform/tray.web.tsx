@@ -4,7 +4,7 @@ import { createPortal } from 'react-dom'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { enterSheet, recoverFocus, wrapTab } from './focus.web'
 import { arrival } from './moving'
-import type { TrayFrameProps } from './tray'
+import { WIDEST_TRAY, type TrayFrameProps } from './trayShape'
 
 export { TextInput as TrayAwareInput } from 'react-native'
 
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
   sheet: {
     width: '100%',
-    maxWidth: 560,
+    maxWidth: WIDEST_TRAY,
     maxHeight: '88%',
     paddingTop: 16,
     borderTopLeftRadius: 20,
