@@ -1,6 +1,6 @@
 // What holds while a board is the screen in front.
-import { useFocusEffect } from 'expo-router'
-import { useCallback } from 'react'
+import { useFocusEffect, useNavigation } from 'expo-router'
+import { useCallback, useEffect } from 'react'
 import { jot, readRows, useCatalog } from '@/db/catalog'
 import { preferencesOf } from '@/db/select'
 import { checkStoredFiles } from '@/library/missing'
@@ -17,15 +17,17 @@ const NUMBER_KEYS = [...'1234567890']
 export function useOpenBoard(boardId: string, visible: readonly string[]) {
   const keepAwake = useCatalog((catalog) => preferencesOf(catalog).keepAwake)
 
+  const navigation = useNavigation()
   const fireByKey = useLatest((key: string) => {
     const player = readRows().players.get(visible[NUMBER_KEYS.indexOf(key)] ?? '')
-    if (!player || useSelection.getState()) return false
+    if (!player || !navigation.isFocused() || useSelection.getState()) return false
     const state = tileState(useLive.getState(), player.id)
     send({ t: tapMeans(state, player.restartOnTap), playerId: player.id })
     return true
   })
 
-  useFocusEffect(useCallback(() => listenForKeys(fireByKey), [fireByKey]))
+  // Not a focus effect, which begins a render after the tiles are on screen.
+  useEffect(() => listenForKeys(fireByKey), [fireByKey])
   useFocusEffect(useCallback(() => (keepAwake ? keepScreenOn() : undefined), [keepAwake]))
   useFocusEffect(
     useCallback(() => {
