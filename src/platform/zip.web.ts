@@ -2,21 +2,25 @@
 import {
   BlobReader,
   configure,
+  Reader,
+  TextReader,
   TextWriter,
   ZipReader,
+  ZipWriter,
   type FileEntry,
 } from '@zip.js/zip.js/lib/zip-core-custom.js'
-import { everyFewAtOnce } from '@/lib/pace'
-import { layOutZip } from '@/lib/zipLayout'
+import { everyFewAtOnce, pace } from '@/lib/pace'
 import { storedFile } from './audioFolder.web'
 import { sharesOf, type SourceFile, type Watcher } from './fileTypes'
 import { copyInWorker } from './fileWorkers.web'
 import type { BrowserSource } from './sourceFiles.web'
 import type { HandOver, Inspected, OpenZip, Packing, Unpacking, ZipEntry } from './zipTypes'
 
+/** zip.js copies every chunk, and larger copies pile up in memory. */
+const CHUNK = 64 * 2 ** 10
 const METHODS = { stored: 0, deflated: 8 }
 
-configure({ useWebWorkers: false })
+configure({ useWebWorkers: false, chunkSize: CHUNK })
 
 /** expo-sqlite keeps each file behind a header of this size, which begins with its path. */
 const POOL_HEADER = 4096
@@ -37,6 +41,42 @@ async function databaseFiles(name: string): Promise<[string, Blob][]> {
   return found
 }
 
+/** Stands in for a file whose checksum is known, so that zip.js can count its bytes unread. */
+class Blanks extends Reader<number> {
+  private static readonly chunk = new Uint8Array(CHUNK)
+  constructor(size: number) {
+    super(size)
+    this.size = size
+  }
+  async readUint8Array(position: number, length: number) {
+    await pace()
+    return Blanks.chunk.subarray(0, Math.min(length, this.size - position))
+  }
+}
+
+/**
+ * Collects an archive as its headers, with a reference to each stored file in place of its blanks.
+ * So a backup needs no room in memory or in the quota.
+ */
+function collector() {
+  const parts: BlobPart[] = []
+  let coming: Blob | undefined
+  let toDrop = 0
+  const writable = new WritableStream<Uint8Array<ArrayBuffer>>({
+    write(chunk) {
+      const dropped = Math.min(toDrop, chunk.length)
+      toDrop -= dropped
+      if (dropped < chunk.length) parts.push(chunk.slice(dropped))
+      if (!coming) return
+      // That was the entry's header, which zip.js writes in one piece.
+      parts.push(coming)
+      toDrop = coming.size
+      coming = undefined
+    },
+  })
+  return { parts, writable, expect: (file: Blob) => (coming = file) }
+}
+
 export const AFTER_HAND_OVER = 'See your downloads.'
 
 export const inspectStored = async (name: string, watcher: Watcher): Promise<Inspected> => ({
@@ -44,26 +84,25 @@ export const inspectStored = async (name: string, watcher: Watcher): Promise<Ins
   ...(await copyInWorker({ file: await storedFile(name), withCrc: true }, watcher)),
 })
 
-/** The archive only refers to the stored files, so it needs no room in memory or in the quota. */
 export async function makeZip(packing: Packing, { onBytes, signal }: Watcher): Promise<HandOver> {
-  const texts = Object.entries(packing.texts).map(
-    ([name, text]) => [name, new Blob([text])] as const,
-  )
-  const entries = []
-  for (const [name, file] of [
-    ...texts,
-    ...(packing.database ? await databaseFiles(packing.database) : []),
-  ]) {
-    const { size, crc32 } = await copyInWorker({ file, withCrc: true })
-    entries.push({ name, size, crc32: crc32!, file })
+  const { parts, writable, expect } = collector()
+  const zip = new ZipWriter(writable, { level: 0, signal })
+  for (const [name, text] of Object.entries(packing.texts)) {
+    await zip.add(name, new TextReader(text), { level: 6 })
+  }
+  for (const [name, blob] of packing.database ? await databaseFiles(packing.database) : []) {
+    await zip.add(name, new BlobReader(blob))
   }
   let done = 0
   for (const { name, size, crc32 } of packing.audio) {
-    signal.throwIfAborted()
-    entries.push({ name, size, crc32: crc32!, file: await storedFile(name) })
-    onBytes((done += size))
+    expect(await storedFile(name))
+    const known = { crc32, uncompressedSize: size, compressionMethod: METHODS.stored }
+    const onprogress = (bytes: number) => void onBytes(done + bytes)
+    await zip.add(name, new Blanks(size), { ...known, passThrough: true, onprogress })
+    done += size
   }
-  const parts = layOutZip(entries, new Date()).map((part) => ('file' in part ? part.file : part))
+  await zip.close()
+
   const archive = new Blob(parts, { type: 'application/zip' })
   return async () => {
     const href = URL.createObjectURL(archive)
