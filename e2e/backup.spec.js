@@ -93,18 +93,3 @@ for (const [fault, spoil, message] of [
     for (const [name, bytes] of world.audio) expect(bytes.equals(saved[name])).toBe(true)
   })
 }
-
-test('a second tab explains itself, gives way to a reload, and takes over', async ({ page }) => {
-  await seed(page, campaign())
-  await expect(button(page, 'Open Night City')).toBeVisible()
-  const second = await page.context().newPage()
-  await second.goto('/')
-  await expect(second.getByText('Open in another tab')).toBeVisible()
-  for (let times = 0; times < 3; times++) {
-    await page.reload()
-    await expect(button(page, 'Open Night City')).toBeVisible()
-    await expect(second.getByText('Open in another tab')).toBeVisible()
-  }
-  await page.close()
-  await expect(button(second, 'Open Night City')).toBeVisible()
-})

@@ -1,5 +1,7 @@
 import { PNG } from 'pngjs'
+import { campaign } from '../test/campaign'
 import { button } from './support/app'
+import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 test('the screen stays dark while the data opens', async ({ page }) => {
@@ -13,4 +15,19 @@ test('the screen stays dark while the data opens', async ({ page }) => {
   await expect.poll(() => held.length).toBe(1)
   await held[0].continue()
   await expect(button(page, 'Create your first soundboard')).toBeVisible()
+})
+
+test('a second tab explains itself, gives way to a reload, and takes over', async ({ page }) => {
+  await seed(page, campaign())
+  await expect(button(page, 'Open Night City')).toBeVisible()
+  const second = await page.context().newPage()
+  await second.goto('/')
+  await expect(second.getByText('Open in another tab')).toBeVisible()
+  for (let times = 0; times < 3; times++) {
+    await page.reload()
+    await expect(button(page, 'Open Night City')).toBeVisible()
+    await expect(second.getByText('Open in another tab')).toBeVisible()
+  }
+  await page.close()
+  await expect(button(second, 'Open Night City')).toBeVisible()
 })

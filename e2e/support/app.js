@@ -37,13 +37,6 @@ export async function addPlayer(page, name, file, { type, loop } = {}) {
   await expect(button(page, 'Add player')).toBeVisible()
 }
 
-/** Adds a player for each file to the open board through the import review. */
-export async function addFiles(page, files) {
-  await pick(page, 'Add files', files)
-  await button(page, 'Import').click()
-  await button(page, 'Done').click({ timeout: 60_000 })
-}
-
 /** What a control with details shows: they lie beside its button, not in it. */
 export const faceOf = (control) => control.locator('..')
 

@@ -12,7 +12,7 @@ export interface GridShape {
 }
 
 /** Room above the first row and below the last, so that a glow is not cut off. */
-export const GRID_MARGIN = 8
+const GRID_MARGIN = 8
 
 export function slotOrigin(
   { columns, cellWidth, cellHeight, gap, inset }: GridShape,
