@@ -10,7 +10,7 @@ const config: ExpoConfig = {
   name: 'Tabletop Soundboard',
   slug: 'tabletop-soundboard',
   scheme: 'tabletop-soundboard',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   backgroundColor: PAGE,
