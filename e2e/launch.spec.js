@@ -17,6 +17,22 @@ test('the screen stays dark while the data opens', async ({ page }) => {
   await expect(button(page, 'Create your first soundboard')).toBeVisible()
 })
 
+test('the page itself asks for every font of the first screen, and for no other', async ({
+  page,
+}) => {
+  await page.goto('/')
+  await button(page, 'Create your first soundboard').waitFor()
+  const { askers, used } = await page.evaluate(() => ({
+    askers: performance
+      .getEntriesByType('resource')
+      .filter(({ name }) => name.endsWith('.ttf'))
+      .map(({ initiatorType }) => initiatorType),
+    used: document.fonts.size,
+  }))
+  expect(used).toBeGreaterThan(0)
+  expect(askers).toEqual(Array(used).fill('link'))
+})
+
 test('a second tab explains itself, gives way to a reload, and takes over', async ({ page }) => {
   await seed(page, campaign())
   await expect(button(page, 'Open Night City')).toBeVisible()
