@@ -62,6 +62,22 @@ test('the mirror equals the database after any run of edits, cascades included',
     { seed: 1, numRuns: 40 },
   ))
 
+test('any text, level and switch comes back as it was stored', async () => {
+  const texts = fc.sample(fc.string({ unit: 'binary' }), { seed: 1, numRuns: 200 })
+  const files = [...texts, '', 'null', '[1, {"a": 2}]', '\\"\u0000\n'].map((displayName, at) =>
+    audioFileRow({
+      displayName,
+      hash: `hash ${at}`,
+      levelDb: -Infinity,
+      peakDb: -23.25,
+      keep: at % 2 === 0,
+    }),
+  )
+  await save([put('audioFiles', files)])
+  const { audioFiles } = await inTurn(readCatalog)
+  expect(files.map(({ id }) => audioFiles.get(id))).toEqual(files)
+})
+
 test('a plan that fails part-way stores nothing and is reported', async () => {
   const board = await furnishedBoard()
   const before = readRows()

@@ -11,11 +11,32 @@ export const ROWS_A_STATEMENT = 500
 
 type KeyedTable = SQLiteTable & { id: SQLiteColumn }
 
+/**
+ * A table comes as one JSON text, which leaves SQLite faster than its values do one by one.
+ * A real keeps 15 digits, and the only reals are measured levels.
+ */
+async function readTable(orm: Orm, table: KeyedTable) {
+  const columns = Object.entries(getTableColumns(table))
+  const values = sql.join(
+    columns.map(([, column]) => column),
+    sql`, `,
+  )
+  const [found] = await orm
+    .select({ json: sql<string>`json_group_array(json_array(${values}))` })
+    .from(table)
+  const rows = new Map<unknown, Record<string, unknown>>()
+  for (const stored of JSON.parse(found!.json) as unknown[][]) {
+    const row: Record<string, unknown> = {}
+    columns.forEach(([key, column], at) => {
+      row[key] = stored[at] === null ? null : column.mapFromDriverValue(stored[at])
+    })
+    rows.set(row.id, row)
+  }
+  return rows
+}
+
 export async function readCatalog(orm: Orm): Promise<Catalog> {
-  const reads = TABLE_NAMES.map(async (name) => {
-    const rows = await orm.select().from(TABLES[name])
-    return [name, new Map(rows.map((row) => [row.id, row]))] as const
-  })
+  const reads = TABLE_NAMES.map(async (name) => [name, await readTable(orm, TABLES[name])] as const)
   // A failure must not leave the others running into a migration.
   await Promise.allSettled(reads)
   return Object.fromEntries(await Promise.all(reads)) as unknown as Catalog
