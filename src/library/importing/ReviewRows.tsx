@@ -13,6 +13,7 @@ import { Pill } from '@/ui/Pill'
 import { Press } from '@/ui/Press'
 import { space, THUMB } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
+import { useTextScale } from '@/ui/width'
 import { offeredSound } from '../audition'
 import { AuditionButton } from '../AuditionControls'
 import { FILE_NAME_LIMIT, lastFolder } from '../naming'
@@ -26,7 +27,7 @@ interface Editing {
 
 function TileControls(props: Editing & { boardId: string; name: string; entries: Entry[] }) {
   const { boardId, name, entries, onEdit } = props
-  const styles = useStyles()
+  const textScale = useTextScale()
   const typeId = shared(entries, ({ choice }) => choice.typeId)
   const loop = shared(entries, ({ choice }) => choice.loop) === true
   const type = useCatalog(({ soundTypes }) => soundTypes.get(typeId ?? '')) ?? UNTYPED
@@ -44,7 +45,7 @@ function TileControls(props: Editing & { boardId: string; name: string; entries:
 
   return (
     <>
-      <View style={styles.type}>
+      <View style={{ maxWidth: 40 + 64 * textScale }}>
         <Pill
           label={`Type of ${name}: ${typeName}`}
           text={typeName}
@@ -188,5 +189,4 @@ const useStyles = themed((paint) => ({
   shrinking: { flexShrink: 1, gap: 2 },
   words: { flex: 1, minHeight: THUMB, justifyContent: 'center', gap: 2 },
   struck: { textDecorationLine: 'line-through' },
-  type: { maxWidth: 104 },
 }))
