@@ -35,9 +35,9 @@ export function createEngine(platform: AudioPlatform, limits = SHELF_LIMITS): So
   return {
     effects: { ...rooms, cutTails: (fadeMs) => rooms.cutTails(fadeOutFor(fadeMs)) },
     now: () => context.currentTime,
-    preload(clip, loop) {
+    preload(clip, forecast) {
       run()
-      shelf.preload(clip, loop)
+      shelf.preload(clip, forecast)
     },
     forget: shelf.forget,
     play(request) {

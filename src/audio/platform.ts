@@ -1,4 +1,5 @@
 // What differs between the phone and the browser, and what the parts of the graph share.
+import { within } from '@/lib/numbers'
 import type { Level } from './level'
 import type { Clip, Seconds } from './types'
 
@@ -22,6 +23,8 @@ export interface AudioPlatform {
   context: BaseAudioContext
   /** Whether each source holds its own copy of a decoded sound. */
   copiesBuffers: boolean
+  /** Whether a stream that is open but not playing keeps a thread awake. */
+  idleStreamsCost: boolean
   suspend(): Promise<void>
   resume(): Promise<void>
   /** A gain that always mixes to stereo. */
@@ -41,6 +44,18 @@ export interface Host {
   /** Silences a buffer source that was started, and frees it. */
   discard(source: AudioBufferSourceNode): void
 }
+
+/** A file that was relinked keeps its id. */
+export const isSameAudio = (a: Clip, b: Clip) =>
+  a.localUri === b.localUri && a.sizeBytes === b.sizeBytes
+
+/** Between two samples a source would interpolate, which dulls it. */
+export const onFrame = ({ sampleRate }: BaseAudioContext, time: Seconds): Seconds =>
+  Math.round(time * sampleRate) / sampleRate
+
+/** Where in a clip a voice begins that is asked to begin at `offsetMs`. */
+export const offsetIn = (context: BaseAudioContext, { durationMs }: Clip, offsetMs = 0) =>
+  onFrame(context, within(offsetMs, 0, Math.max(0, durationMs - 1)) / 1000)
 
 export class MissingFile extends Error {}
 

@@ -34,12 +34,13 @@ export function bufferReel(
 /** A loop's next pass is opened this long before the seam. */
 const OPEN_AHEAD: Seconds = 3
 
-/** `reopen` opens the same file at its start. */
+/** `reopen` opens the same file at its start, and `spare` takes `first` if it is never played. */
 export function streamReel(
   host: Host,
   first: Pass,
   offset: Seconds,
   reopen: () => Promise<Pass>,
+  spare: () => void,
 ): Reel {
   const { context } = host
   const { seconds, notice } = first
@@ -94,7 +95,7 @@ export function streamReel(
     },
     close() {
       cancelNext()
-      if (!route) first.close()
+      if (!route) spare()
       keepOnly(() => false)
     },
   }

@@ -1,7 +1,15 @@
 // Decides whether a file is decoded or streamed, and keeps decoded ones within a memory budget.
-import type { AudioPlatform, Host, Reel } from './platform'
+import {
+  isSameAudio,
+  offsetIn,
+  type AudioPlatform,
+  type Host,
+  type Pass,
+  type Reel,
+} from './platform'
 import { bufferReel, streamReel } from './reels'
-import type { Clip, Seconds } from './types'
+import { createStandby } from './standby'
+import type { Clip, Forecast, Seconds } from './types'
 
 export interface ShelfLimits {
   /** The longest files that are decoded ahead of the tap. */
@@ -33,7 +41,8 @@ interface Entry {
 export function createShelf(platform: AudioPlatform, host: Host, limits: ShelfLimits) {
   /** Least recently used first. */
   const entries = new Map<string, Entry>()
-  const waiting = new Map<string, Clip>()
+  const standby = createStandby(platform, host)
+  const waiting = new Map<string, () => unknown>()
   let preloading = 0
 
   const bytesOf = ({ durationMs, channels }: Clip) =>
@@ -55,7 +64,7 @@ export function createShelf(platform: AudioPlatform, host: Host, limits: ShelfLi
   function touch(clip: Clip) {
     const entry = entries.get(clip.id)
     entries.delete(clip.id)
-    if (entry?.clip.localUri !== clip.localUri || entry.clip.sizeBytes !== clip.sizeBytes) return
+    if (!entry || !isSameAudio(entry.clip, clip)) return
     entries.set(clip.id, entry)
     return entry
   }
@@ -71,13 +80,12 @@ export function createShelf(platform: AudioPlatform, host: Host, limits: ShelfLi
   }
 
   function preloadNext() {
-    for (const [id, clip] of waiting) {
+    for (const [id, prepare] of waiting) {
       if (preloading >= PRELOADS_AT_ONCE) return
       waiting.delete(id)
-      if (touch(clip) || !makeRoom(bytesOf(clip))) continue
       preloading++
       // A failure is reported by the voice that meets it.
-      void Promise.allSettled([load(clip).loading]).then(() => {
+      void Promise.allSettled([prepare()]).then(() => {
         preloading--
         preloadNext()
       })
@@ -90,24 +98,32 @@ export function createShelf(platform: AudioPlatform, host: Host, limits: ShelfLi
     return bufferReel(host, buffer, offset, () => entry.voices--)
   }
 
-  const stream = async (clip: Clip, offset: Seconds) =>
-    streamReel(host, await platform.openStream(host, clip, offset), offset, () =>
-      platform.openStream(host, clip, 0),
-    )
+  function stream(clip: Clip, offset: Seconds) {
+    const reopen = () => platform.openStream(host, clip, 0)
+    const reelOf = (pass: Pass) =>
+      streamReel(host, pass, offset, reopen, () => void standby.keep({ clip, offset, pass }))
+    const opened = standby.take(clip, offset)
+    return 'then' in opened ? opened.then(reelOf) : reelOf(opened)
+  }
 
   return {
-    preload(clip: Clip, loop: boolean) {
-      if (clip.durationMs > (loop ? limits.loopMs : limits.oneShotMs) || touch(clip)) return
-      waiting.set(clip.id, clip)
+    preload(clip: Clip, { loop, offsetMs, touched }: Forecast) {
+      if (touch(clip)) return
+      const decode = () => touch(clip) ?? (makeRoom(bytesOf(clip)) && load(clip).loading)
+      const open = () => standby.open(clip, offsetIn(host.context, clip, offsetMs))
+      if (clip.durationMs <= (loop ? limits.loopMs : limits.oneShotMs)) waiting.set(clip.id, decode)
+      else if (touched) void open()
+      else if (!platform.idleStreamsCost) waiting.set(clip.id, open)
       preloadNext()
     },
 
     forget(clipId: string) {
       entries.delete(clipId)
       waiting.delete(clipId)
+      standby.forget(clipId)
     },
 
-    /** A decoded file opens there and then, so that the tap sounds within its own event. */
+    /** A preloaded file opens there and then, so that the tap sounds within its own event. */
     open(clip: Clip, offset: Seconds): Reel | Promise<Reel> {
       const held = touch(clip)
       if (held?.buffer) return lend(held, held.buffer, offset)

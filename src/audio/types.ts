@@ -41,6 +41,12 @@ export interface VoiceRequest {
   onEnd?: (reason: VoiceEnd) => void
 }
 
+/** How a clip is likely to be played. */
+export interface Forecast extends Pick<VoiceRequest, 'loop' | 'offsetMs'> {
+  /** A finger is on its button. */
+  touched?: boolean
+}
+
 export interface HeardLevel {
   /** RMS and sample peak, in dBFS. */
   levelDb: number
@@ -93,7 +99,7 @@ export interface SoundEngine {
   readonly effects: EffectsEngine
   now(): Seconds
   /** Gets a clip ready so that `play` sounds at once. Cheap to repeat. */
-  preload(clip: Clip, loop: boolean): void
+  preload(clip: Clip, forecast: Forecast): void
   /** Drops whatever is held of a file that was deleted or relinked. */
   forget(clipId: string): void
   play(request: VoiceRequest): Voice

@@ -1,10 +1,9 @@
 // One sound, from the opening of its file to the freeing of its nodes: reel → fade → volume → room.
-import { within } from '@/lib/numbers'
 import { fadePoints, fadeValue, fitFades, type Fade } from './fades'
 import { LONGEST_NOTICE } from './host'
 import { SHORTEST_RAMP, type Level } from './level'
 import { startMeter } from './meter'
-import { MissingFile, type Host, type Reel } from './platform'
+import { MissingFile, offsetIn, onFrame, type Host, type Reel } from './platform'
 import type { Shelf } from './shelf'
 import type { FadeCurve, Seconds, Voice, VoiceEnd, VoiceRequest } from './types'
 
@@ -48,10 +47,10 @@ export class GraphVoice implements Voice {
     private readonly stage: Stage,
     private request: VoiceRequest,
   ) {
-    const { clip, offsetMs = 0 } = request
+    const { clip, offsetMs } = request
     this.gain = request.gain
     this.loop = request.loop
-    this.offset = this.onFrame(within(offsetMs, 0, Math.max(0, clip.durationMs - 1)) / 1000)
+    this.offset = offsetIn(stage.host.context, clip, offsetMs)
     if (this.leader) this.leader.follower = this
     const opened = stage.shelf.open(clip, this.offset)
     if ('then' in opened) opened.then((reel) => this.take(reel)).catch(this.fail)
@@ -72,12 +71,6 @@ export class GraphVoice implements Voice {
 
   private get stopsAt() {
     return this.move.to === 0 ? this.move.at + this.move.over : Infinity
-  }
-
-  /** Between two samples a source would interpolate, which dulls it. */
-  private onFrame(time: Seconds) {
-    const { sampleRate } = this.stage.host.context
-    return Math.round(time * sampleRate) / sampleRate
   }
 
   private readonly fail = (error: unknown) =>
@@ -116,7 +109,7 @@ export class GraphVoice implements Voice {
   private start(reel: Reel, at: Seconds, wantedFadeIn: Seconds, curve: FadeCurve) {
     const { host, attach } = this.stage
     const { bus, fadeOutMs = 0, onLevel } = this.request
-    const when = this.onFrame(at)
+    const when = onFrame(host.context, at)
     const left = Math.max(0, reel.seconds - this.offset)
     const entry = Math.max(wantedFadeIn, this.offset > 0 ? SHORTEST_RAMP : 0)
     const [fadeIn, fadeOut] = fitFades(entry, fadeOutMs / 1000, left)

@@ -25,7 +25,7 @@ function BoardTile({ id, width, move }: { id: string } & Parameters<RenderCell>[
   useEffect(() => {
     const timer = setTimeout(() => preloadTile(id), PRELOAD_AFTER_MS)
     return () => clearTimeout(timer)
-  }, [id, player?.audioFileId, tile?.loop, tile?.missing])
+  }, [id, serial, player?.audioFileId, tile?.loop, tile?.missing])
 
   if (!player || !tile) return null
   return (
@@ -38,7 +38,7 @@ function BoardTile({ id, width, move }: { id: string } & Parameters<RenderCell>[
       selection={
         selected === undefined ? undefined : { selected, toggle: () => toggleSelected(id) }
       }
-      onTouch={() => preloadTile(id)}
+      onTouch={() => preloadTile(id, true)}
       onEdit={() => router.push(`/board/${player.boardId}/player/${id}`)}
       onRelink={() => relink(player.audioFileId)}
     />

@@ -31,6 +31,7 @@ export function openAudioPlatform(): AudioPlatform {
   return {
     context,
     copiesBuffers: true,
+    idleStreamsCost: true,
     suspend: () => inTurn(() => phone.suspend()),
     resume: () => inTurn(() => phone.resume()),
     createGain(gain) {

@@ -14,13 +14,11 @@ import { bytesOf } from './blobBytes.web'
 /** How many long files keep the map of their frames. */
 const KEPT_CUTTERS = 16
 
-async function openFile({ localUri }: Clip) {
-  try {
-    return await storedFile(localUri)
-  } catch (error) {
-    throw (error as DOMException).name === 'NotFoundError' ? new MissingFile() : error
-  }
+function rethrow(error: Error): never {
+  throw error.name === 'NotFoundError' ? new MissingFile() : error
 }
+
+const openFile = ({ localUri }: Clip) => storedFile(localUri).catch(rethrow)
 
 /** Browsers do not read ADPCM. It is unpacked here, and they resample the result. */
 async function decodeAdpcm(context: BaseAudioContext, bytes: Uint8Array<ArrayBuffer>) {
@@ -62,6 +60,7 @@ export function browserPlatform(
   return {
     context,
     copiesBuffers: false,
+    idleStreamsCost: false,
     createGain: (gain) =>
       new GainNode(context, { gain, channelCount: 2, channelCountMode: 'explicit' }),
     onEnded: (source, listener) => void (source.onended = listener),
@@ -69,7 +68,9 @@ export function browserPlatform(
     async openStream(host, clip, offset) {
       const cutter = await cutterOf(clip)
       if (!cutter) return bufferReel(host, await decode(clip), offset, () => {})
-      return openPieces(host, cutter, (bytes) => decodeBytes(clip, bytes), offset)
+      // The file may go while its stream is open.
+      const cut: Cutter['cut'] = (from, to) => cutter.cut(from, to).catch(rethrow)
+      return openPieces(host, { ...cutter, cut }, (bytes) => decodeBytes(clip, bytes), offset)
     },
   }
 }

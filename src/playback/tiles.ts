@@ -3,8 +3,9 @@ import { soundEngine } from '@/audio/engine'
 import type { Voice, VoiceEnd } from '@/audio/types'
 import { readRows } from '@/db/catalog'
 import type { Catalog, SoundPlayer } from '@/db/tables'
+import { tapMeans } from './commands'
 import { mixedGain } from './levels'
-import { playRefused, useLive, type LiveTile } from './live'
+import { playRefused, tileState, useLive, type LiveTile } from './live'
 import { MOST_VOICES, voiceToSteal } from './stealing'
 import { countPlay, setHeld, startVoice } from './voices'
 
@@ -111,11 +112,14 @@ export function stopTiles(playerIds: Iterable<string>, fadeMs?: number) {
 
 export const tilePositionMs = (playerId: string) => sounding.get(playerId)?.voice.positionMs() ?? 0
 
-export function preloadTile(playerId: string) {
+/** `touched`: a finger is on it. */
+export function preloadTile(playerId: string, touched = false) {
   const catalog = readRows()
   const player = catalog.players.get(playerId)
   const file = player && catalog.audioFiles.get(player.audioFileId)
-  if (player && file && !file.missing) soundEngine().preload(file, player.loop)
+  if (!player || !file || file.missing) return
+  if (tapMeans(tileState(useLive.getState(), playerId), player.restartOnTap) === 'stop') return
+  soundEngine().preload(file, { loop: player.loop, touched })
 }
 
 /** Brings live voices in line with `catalog`: a deleted tile stops, and levels glide. */

@@ -20,10 +20,11 @@ interface Actions {
   send: Send
   /** Without it, a card has no button that opens its playlist. */
   onOpen?: (playlistId: string) => void
+  onTouch?: (playlistId: string) => void
 }
 
 const Card = memo(function Card(props: PlaylistSummary & Actions) {
-  const { id, name, state, trackCount, trackName, send, onOpen } = props
+  const { id, name, state, trackCount, trackName, send, onOpen, onTouch } = props
   const styles = useStyles()
   const paint = usePaint()
   const hue = hueFor(id)
@@ -32,8 +33,8 @@ const Card = memo(function Card(props: PlaylistSummary & Actions) {
   const detail = trackName ?? (trackCount === 0 ? 'No tracks' : countText(trackCount, 'track'))
 
   const toggle = () => {
-    feel('trigger')
     send({ t: 'playlist', action: playing ? 'pause' : 'play', playlistId: id })
+    feel('trigger')
   }
   return (
     <View style={[styles.card, playing && styles.playing]}>
@@ -48,6 +49,7 @@ const Card = memo(function Card(props: PlaylistSummary & Actions) {
         label={toFill ? `Fill playlist ${name}` : `${playing ? 'Pause' : 'Play'} playlist ${name}`}
         accessibilityHint={detail}
         style={styles.toggle}
+        onPressIn={() => onTouch?.(id)}
         onPress={toFill ? () => onOpen(id) : toggle}
       >
         <View

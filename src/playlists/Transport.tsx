@@ -17,7 +17,8 @@ import { Press, type PressProps } from '@/ui/Press'
 import { corner, space, THUMB } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
 import { useTick } from '@/ui/useTick'
-import { playlistPositionMs, playlistState, seekPlaylist } from './deck'
+import { playlistPositionMs, playlistState, preloadPlaylist, seekPlaylist } from './deck'
+import { usePreload } from './usePreload'
 
 const usePlaying = (id: string) => useLive((live) => playlistState(live, id) === 'playing')
 
@@ -85,6 +86,7 @@ export function Transport({ playlist, playSize }: { playlist: Playlist; playSize
   const { id, shuffle } = playlist
   const styles = useStyles()
   const playing = usePlaying(id)
+  usePreload(playlist)
   const { then, ...repeat } = REPEATS[playlist.repeat]
   const command = (action: PlaylistAction) => () => {
     send({ t: 'playlist', action, playlistId: id })
@@ -113,6 +115,7 @@ export function Transport({ playlist, playSize }: { playlist: Playlist; playSize
         size={playSize * 0.55}
         tone="onAccent"
         style={[styles.play, { width: playSize, height: playSize }]}
+        onPressIn={() => preloadPlaylist(id, true)}
         onPress={command(playing ? 'pause' : 'play')}
       />
       <GlyphButton

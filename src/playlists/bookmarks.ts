@@ -16,7 +16,14 @@ const kept = new Map<string, Bookmark>()
 /** Files that failed to play. They are passed over until the user next asks for something. */
 export const failedFiles = new Set<string>()
 
-const freshSeed = () => Math.floor(Math.random() * 2 ** 32)
+/** Each lasts until its playlist moves, so that a shuffle's opener can be got ready. */
+const seeds = new Map<string, number>()
+
+function seedOf(playlistId: string) {
+  const seed = seeds.get(playlistId) ?? Math.floor(Math.random() * 2 ** 32)
+  seeds.set(playlistId, seed)
+  return seed
+}
 
 export const topOf = (place: Place | null): Bookmark | null =>
   place && { place, atMs: 0, counted: false }
@@ -41,18 +48,19 @@ export function bookmarkOf(catalog: Catalog, playlist: Playlist): Bookmark | nul
   const latest = kept.get(id)
   const known = latest?.place.track.id === currentTrackId ? latest : undefined
   const track = currentTrackId === null ? undefined : catalog.tracks.get(currentTrackId)
-  const stored = track?.playlistId === id ? placeAt(track, freshSeed()) : undefined
+  const stored = track?.playlistId === id ? placeAt(track, seedOf(id)) : undefined
   const place = stored ? { ...(known?.place ?? stored), track: stored.track } : known?.place
 
   if (track && place && canPlay(catalog, track)) {
     return { place, atMs: resumeAtMs, counted: known?.counted ?? resumeAtMs > 0 }
   }
   const lineup = lineupOf(catalog, playlist)
-  return topOf((place && stepOn(lineup, place)) ?? opening(lineup, freshSeed()))
+  return topOf((place && stepOn(lineup, place)) ?? opening(lineup, seedOf(id)))
 }
 
 /** Null sends the playlist back to its beginning. */
 export function keepBookmark(playlistId: string, bookmark: Bookmark | null) {
+  seeds.delete(playlistId)
   if (bookmark) kept.set(playlistId, bookmark)
   else kept.delete(playlistId)
   jot('playlists', playlistId, {

@@ -1,4 +1,5 @@
 // What the rest of the app asks of playlists. One plays at a time; the others wait at a bookmark.
+import { soundEngine } from '@/audio/engine'
 import { readRows } from '@/db/catalog'
 import { tracksOf } from '@/db/select'
 import type { Catalog, Playlist } from '@/db/tables'
@@ -44,6 +45,14 @@ function cueOf({ id }: Playlist) {
 function whereIs(playlist: Playlist): Bookmark | null {
   const cue = cueOf(playlist)
   return cue ? bookmarkAt(cue) : bookmarkOf(readRows(), playlist)
+}
+
+/** Gets ready the place that Play would start from. `touched`: a finger is on that button. */
+export function preloadPlaylist(playlistId: string, touched = false) {
+  const playlist = playlistFor(playlistId)
+  const from = playlist && !cueOf(playlist) && whereIs(playlist)
+  const file = from && fileOfTrack(readRows(), from.place.track.id)
+  if (file) soundEngine().preload(file, { loop: false, offsetMs: from.atMs, touched })
 }
 
 /** A playlist that is not playing only moves its bookmark, so a track can be cued in silence. */

@@ -58,6 +58,16 @@ export const SOUND_CASES = {
     atMost('error', worstError(await hearFromStart(rig, voice, 7)), 0.001)
   },
 
+  async 'a sound that was preloaded under a finger is whole, however late the tap'(rig) {
+    for (const wait of [0.1, 2.5]) {
+      const clip = await clipOf(rig, chord(2))
+      rig.engine.preload(clip, { loop: false, touched: true })
+      same('before the tap', peak(await rig.render(wait)), 0)
+      atMost('error', worstError(await hearFromStart(rig, play(rig, clip), 1.9)), 0.001)
+      await rig.render(0.3)
+    }
+  },
+
   async 'voice and master gains multiply, and glide'(rig) {
     const voice = play(rig, await clipOf(rig, steady(3)), { gain: 0.5 })
     near('level', (await rig.render(0.3)).at(-1), 0.25, 0.002)
