@@ -1,7 +1,7 @@
 // What can be done to one tile or to many.
 import { readRows, save } from '@/db/catalog'
-import { drop } from '@/db/changes'
-import { inOrder, playersOf } from '@/db/select'
+import { drop, inOrder } from '@/db/changes'
+import { playersOf } from '@/db/select'
 import type { SoundPlayer } from '@/db/tables'
 import { countText } from '@/lib/wording'
 import { filesFreedBy, freedText, releaseFiles } from '@/library/release'

@@ -4,7 +4,7 @@ import { appendTracks, newPlaylist } from '@/playlists/rows'
 import { audioFileRow } from '@test/rows'
 import { sqliteDouble } from '@test/native/sqlite'
 import { adjust, jot, openCatalog, readRows, save, saveFailed } from './catalog'
-import { drop, patch, put } from './changes'
+import { drop, inOrder, patch, put } from './changes'
 import { inTurn } from './connection'
 import { readCatalog } from './persist'
 import { playersOf } from './select'
@@ -36,7 +36,7 @@ test('the mirror equals the database after any run of edits, cascades included',
       fc.array(
         fc.tuple(
           fc.constantFrom('boards', 'soundTypes', 'players', 'playlists'),
-          fc.constantFrom('drop', 'patch', 'put'),
+          fc.constantFrom('drop', 'patch', 'put', 'order'),
           fc.nat(),
         ),
       ),
@@ -53,6 +53,7 @@ test('the mirror equals the database after any run of edits, cascades included',
             drop: drop(table, row.id),
             patch: patch(table, row.id, { name }),
             put: put(table, [{ ...row, name }]),
+            order: inOrder('players', [...readRows().players.values()].slice(pick % 4).reverse()),
           }[op]
           expect(await save([change])).toBe(true)
         }

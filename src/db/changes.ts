@@ -18,6 +18,7 @@ export type Change =
   | { op: 'put'; table: TableName; rows: readonly AnyRow[] }
   | Patch
   | { op: 'drop'; table: TableName; ids: readonly string[] }
+  | { op: 'order'; table: TableName; ids: readonly string[] }
   | { op: 'sql'; run: (orm: Orm) => PromiseLike<unknown> }
 
 export type Values<T extends TableName> = Partial<Omit<RowOf<T>, 'id'>>
@@ -43,6 +44,12 @@ export const drop = (table: TableName, ids: string | readonly string[]): Change 
   table,
   ids: listed(ids),
 })
+
+/** Gives each of `rows` its index as its position. */
+export const inOrder = <T extends 'players' | 'playlists' | 'tracks'>(
+  table: T,
+  rows: readonly RowOf<T>[],
+): Change => ({ op: 'order', table, ids: rows.map(({ id }) => id) })
 
 /** A statement for a table that is not mirrored, in the same transaction. */
 export const statement = (run: (orm: Orm) => PromiseLike<unknown>): Change => ({ op: 'sql', run })

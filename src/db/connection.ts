@@ -16,10 +16,18 @@ interface Connection {
 let connection: Connection | undefined
 let queue: Promise<unknown> = Promise.resolve()
 
-async function execute(sqlite: SQLiteDatabase, source: string, params: SQLiteBindValue[]) {
+/** Fetches no more than `method` wants: nothing, the first row, or all rows. */
+async function execute(
+  sqlite: SQLiteDatabase,
+  source: string,
+  params: SQLiteBindValue[],
+  method: 'run' | 'get' | 'all' | 'values',
+): Promise<unknown[]> {
   const statement = await sqlite.prepareAsync(source)
   try {
-    return await (await statement.executeForRawResultAsync(params)).getAllAsync()
+    const result = await statement.executeForRawResultAsync(params)
+    if (method === 'run') return []
+    return (await (method === 'get' ? result.getFirstAsync() : result.getAllAsync())) as unknown[]
   } finally {
     // It fails only by repeating the statement's failure, in words that hide the cause.
     await statement.finalizeAsync().catch(() => undefined)
@@ -32,14 +40,13 @@ export async function connect<Rows>(read: (orm: Orm) => Promise<Rows>): Promise<
   await connection?.sqlite.closeAsync()
   connection = undefined
   const sqlite = await openDatabaseAsync(DATABASE_NAME)
-  const orm = drizzle(async (source, params: SQLiteBindValue[], method) => {
-    const rows = await execute(sqlite, source, params)
-    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] }
-  })
-  // Read beside the check, so that SQLite never idles. It is thrown away if the format is old.
+  const orm = drizzle(async (source, params: SQLiteBindValue[], method) => ({
+    rows: await execute(sqlite, source, params, method),
+  }))
   const version = checkedVersion(
-    async (source) => (await execute(sqlite, source, []))[0] as number[],
+    async (source) => (await execute(sqlite, source, [], 'get')) as number[],
   )
+  // Read beside the check, so that SQLite never idles. It is thrown away if the format is old.
   const rows = read(orm)
   await Promise.allSettled([version, rows])
   try {

@@ -50,6 +50,9 @@ export function withChanges(catalog: Catalog, changes: readonly Change[]): Catal
     if (change.op === 'put') for (const row of change.rows) editable(change.table).set(row.id, row)
     else if (change.op === 'patch') update(change.table, change.ids, change.values)
     else if (change.op === 'drop') remove(change.table, change.ids)
+    else if (change.op === 'order') {
+      change.ids.forEach((id, position) => update(change.table, [id], { position }))
+    }
   }
   return copies.size === 0 ? catalog : { ...catalog, ...Object.fromEntries(copies) }
 }

@@ -15,17 +15,15 @@ type KeyedTable = SQLiteTable & { id: SQLiteColumn }
  * A table comes as one JSON text, which leaves SQLite faster than its values do one by one.
  * A real keeps 15 digits, and the only reals are measured levels.
  */
-async function readTable(orm: Orm, table: KeyedTable) {
+function asJson(table: KeyedTable) {
+  const values = sql.join(Object.values(getTableColumns(table)), sql`, `)
+  return sql`(SELECT json_group_array(json_array(${values})) FROM ${table})`
+}
+
+function rowsFrom(json: string, table: KeyedTable) {
   const columns = Object.entries(getTableColumns(table))
-  const values = sql.join(
-    columns.map(([, column]) => column),
-    sql`, `,
-  )
-  const [found] = await orm
-    .select({ json: sql<string>`json_group_array(json_array(${values}))` })
-    .from(table)
   const rows = new Map<unknown, Record<string, unknown>>()
-  for (const stored of JSON.parse(found!.json) as unknown[][]) {
+  for (const stored of JSON.parse(json) as unknown[][]) {
     const row: Record<string, unknown> = {}
     columns.forEach(([key, column], at) => {
       row[key] = stored[at] === null ? null : column.mapFromDriverValue(stored[at])
@@ -35,11 +33,12 @@ async function readTable(orm: Orm, table: KeyedTable) {
   return rows
 }
 
+/** In one statement, because in a browser each costs several trips to SQLite's worker. */
 export async function readCatalog(orm: Orm): Promise<Catalog> {
-  const reads = TABLE_NAMES.map(async (name) => [name, await readTable(orm, TABLES[name])] as const)
-  // A failure must not leave the others running into a migration.
-  await Promise.allSettled(reads)
-  return Object.fromEntries(await Promise.all(reads)) as unknown as Catalog
+  const tables = TABLE_NAMES.map((name) => asJson(TABLES[name]))
+  const texts = await orm.get<string[]>(sql`SELECT ${sql.join(tables, sql`, `)}`)
+  const read = TABLE_NAMES.map((name, at) => [name, rowsFrom(texts[at]!, TABLES[name])])
+  return Object.fromEntries(read) as Catalog
 }
 
 /** An upsert, not REPLACE, which would delete the old row and cascade to its children. */
@@ -61,6 +60,12 @@ export async function writeChange(orm: Orm, change: Change): Promise<void> {
     for (const rows of inChunks(change.rows, ROWS_A_STATEMENT)) {
       await orm.insert(table).values(rows).onConflictDoUpdate(upsert)
     }
+    return
+  }
+  if (change.op === 'order') {
+    await orm.run(sql`
+      UPDATE ${table} SET position = place.key FROM json_each(${JSON.stringify(change.ids)}) place
+      WHERE ${table.id} = place.value AND position <> place.key`)
     return
   }
   for (const ids of inChunks(change.ids, ROWS_A_STATEMENT)) {

@@ -1,6 +1,5 @@
 // Ordered views of the catalog. Each is worked out once per change of its table, so they are safe
 // to call in a `useCatalog` selector.
-import { put, type Change } from './changes'
 import { BUILT_IN_TYPES, DEFAULT_PREFERENCES, type BuiltInType } from './defaults'
 import type { Catalog, RowOf, TableName } from './tables'
 
@@ -59,13 +58,3 @@ export const builtInTypeOf = (catalog: Catalog, board: string, kind: BuiltInType
 /** The position for a row added after `siblings`, which are in order. */
 export const positionAfter = (siblings: readonly { position: number }[]) =>
   (siblings.at(-1)?.position ?? -1) + 1
-
-/** Stores `rows` in the order given, writing only those that moved. */
-export const inOrder = <T extends 'players' | 'playlists' | 'tracks' | 'scenes'>(
-  table: T,
-  rows: readonly RowOf<T>[],
-): Change =>
-  put(
-    table,
-    rows.flatMap((row, index) => (row.position === index ? [] : [{ ...row, position: index }])),
-  )

@@ -1,7 +1,8 @@
 // The one way in: every source of control sends its commands here.
 import { soundEngine } from '@/audio/engine'
 import { adjust, save } from '@/db/catalog'
-import { inOrder, playersOf } from '@/db/select'
+import { inOrder } from '@/db/changes'
+import { playersOf } from '@/db/select'
 import { moved } from '@/lib/lists'
 import { commandPlaylist, stopPlaylist } from '@/playlists/deck'
 import type { Command } from './commands'

@@ -1,9 +1,9 @@
 // Stored changes to playlists and their tracks. Each resolves to whether it was stored.
 import { randomUUID } from 'expo-crypto'
 import { save } from '@/db/catalog'
-import { drop, patch, put } from '@/db/changes'
+import { drop, inOrder, patch, put } from '@/db/changes'
 import { NAME_LIMITS } from '@/db/defaults'
-import { inOrder, playlistsOf, tracksOf } from '@/db/select'
+import { playlistsOf, tracksOf } from '@/db/select'
 import type { AudioFile, PlaylistTrack } from '@/db/tables'
 import { moved } from '@/lib/lists'
 import { compareKeys, copyName, naturalKey } from '@/lib/names'
