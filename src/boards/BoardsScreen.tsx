@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useCatalog } from '@/db/catalog'
-import { boardsOf } from '@/db/select'
+import { boardsOf, lastUsedBoard } from '@/db/select'
 import { causeText } from '@/lib/wording'
 import { hueFor } from '@/ui/Artwork'
 import { Blank } from '@/ui/Blank'
@@ -35,7 +35,7 @@ export function BoardsScreen() {
   const boards = useCatalog(boardsOf)
   const narrow = useWidthClass() === 'narrow'
   const { accent } = usePaint()
-  const [latest] = [...boards].sort((a, b) => (b.lastUsedAt ?? 0) - (a.lastUsedAt ?? 0))
+  const latest = useCatalog(lastUsedBoard)
   return (
     <Page
       overline="Tabletop Soundboard"

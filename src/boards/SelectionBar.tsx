@@ -1,20 +1,17 @@
 // The actions for many selected tiles.
-import { View } from 'react-native'
 import { readRows, save } from '@/db/catalog'
 import { patch } from '@/db/changes'
-import { boardsOf, playersOf, typesOf } from '@/db/select'
-import { UNTYPED } from '@/lib/colors'
+import { boardsOf, playersOf } from '@/db/select'
 import { countText } from '@/lib/wording'
 import { Artwork } from '@/ui/Artwork'
 import { showMenu } from '@/ui/ask'
 import { BarButton } from '@/ui/BarButton'
+import { BulkBar } from '@/ui/BulkBar'
 import { notify } from '@/ui/notices'
-import { themed } from '@/ui/paint'
-import { corner, space } from '@/ui/tokens'
 import { copiesOfTiles } from './copies'
 import { select } from './selection'
-import { Swatch } from './Swatch'
 import { deleteTiles } from './tileActions'
+import { showTypeMenu } from './typeMenu'
 
 interface Props {
   boardId: string
@@ -23,7 +20,6 @@ interface Props {
 }
 
 export function SelectionBar({ boardId, selected, visible }: Props) {
-  const styles = useStyles()
   const overline = countText(selected.size, 'player')
   const everything = visible.every((id) => selected.has(id))
   const none = selected.size === 0
@@ -36,16 +32,10 @@ export function SelectionBar({ boardId, selected, visible }: Props) {
   }
 
   const retype = () =>
-    showMenu(
-      { overline, title: 'Change type to' },
-      [...typesOf(readRows(), boardId), { ...UNTYPED, id: null }].map(({ id, name, color }) => ({
-        label: name,
-        lead: <Swatch color={color} />,
-        run: () =>
-          save([patch('players', [...selected], { typeId: id })]).then(
-            finish(`Changed ${overline} to ${name}.`),
-          ),
-      })),
+    showTypeMenu({ overline, boardId }, ({ id, name }) =>
+      save([patch('players', [...selected], { typeId: id })]).then(
+        finish(`Changed ${overline} to ${name}.`),
+      ),
     )
 
   const copy = () =>
@@ -63,13 +53,10 @@ export function SelectionBar({ boardId, selected, visible }: Props) {
     )
 
   return (
-    <View style={styles.bar}>
-      <BarButton
-        label={everything ? 'Select none' : 'Select all'}
-        text={everything ? 'None' : 'All'}
-        glyph={everything ? 'deselect' : 'select-all'}
-        onPress={() => select(everything ? [] : [...selected, ...visible])}
-      />
+    <BulkBar
+      allSelected={everything}
+      onToggleAll={() => select(everything ? [] : [...selected, ...visible])}
+    >
       <BarButton
         label="Change type"
         text="Type"
@@ -91,17 +78,6 @@ export function SelectionBar({ boardId, selected, visible }: Props) {
         disabled={none}
         onPress={() => void deleteTiles(players(), () => select(null))}
       />
-    </View>
+    </BulkBar>
   )
 }
-
-const useStyles = themed((paint) => ({
-  bar: {
-    flexDirection: 'row',
-    margin: space.sm,
-    borderRadius: corner.card,
-    borderWidth: 1,
-    borderColor: paint.hairline,
-    backgroundColor: paint.card,
-  },
-}))

@@ -42,6 +42,9 @@ export const tracksOf = grouped('tracks', (track) => track.playlistId, position)
 const boardsUnder = grouped('boards', () => '', sortOrder)
 export const boardsOf = (catalog: Catalog) => boardsUnder(catalog, '')
 
+export const lastUsedBoard = (catalog: Catalog) =>
+  [...boardsOf(catalog)].sort((a, b) => (b.lastUsedAt ?? 0) - (a.lastUsedAt ?? 0))[0]
+
 export const preferencesOf = (catalog: Catalog) =>
   catalog.settings.get(DEFAULT_PREFERENCES.id) ?? DEFAULT_PREFERENCES
 

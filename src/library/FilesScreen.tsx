@@ -7,6 +7,7 @@ import type { AudioFile } from '@/db/tables'
 import { countText, numberText, sizeText } from '@/lib/wording'
 import { BarButton } from '@/ui/BarButton'
 import { Blank } from '@/ui/Blank'
+import { BulkBar } from '@/ui/BulkBar'
 import { Button, GlyphButton } from '@/ui/Button'
 import { feel } from '@/ui/feel'
 import { Glyph } from '@/ui/Glyph'
@@ -94,20 +95,13 @@ function Summary({ files, busy }: { files: readonly AudioFile[]; busy: boolean }
 }
 
 function TickedBar({ listing, onDone }: { listing: Listing; onDone: () => void }) {
-  const styles = useStyles()
   const { ticked, allTicked } = listing
   const action = (run: (files: AudioFile[]) => Promise<boolean>) => ({
     disabled: ticked.size === 0,
     onPress: () => void run(filesWithIds(readRows(), ticked)).then((done) => done && onDone()),
   })
   return (
-    <View style={[styles.card, styles.bar]}>
-      <BarButton
-        label={allTicked ? 'Select none' : 'Select all'}
-        text={allTicked ? 'None' : 'All'}
-        glyph={allTicked ? 'deselect' : 'select-all'}
-        onPress={listing.toggleAll}
-      />
+    <BulkBar allSelected={allTicked} onToggleAll={listing.toggleAll}>
       <BarButton label="Add to" text="Add to" glyph="playlist-add" {...action(askWhereToAdd)} />
       <BarButton label="Keep selected" text="Keep" glyph="push-pin" {...action(keepFiles)} />
       <BarButton
@@ -116,7 +110,7 @@ function TickedBar({ listing, onDone }: { listing: Listing; onDone: () => void }
         glyph="delete-outline"
         {...action(askToDeleteFiles)}
       />
-    </View>
+    </BulkBar>
   )
 }
 
@@ -197,7 +191,6 @@ const useStyles = themed((paint) => ({
     backgroundColor: paint.card,
   },
   running: { padding: space.md, marginBottom: space.md },
-  bar: { flexDirection: 'row', marginHorizontal: space.sm, marginBottom: space.sm },
   summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg },
   count: { flex: 1 },
   storage: { minHeight: THUMB },

@@ -1,8 +1,7 @@
 // A file or a folder in the review. A folder's controls set all of its files.
 import { View } from 'react-native'
-import { Swatch } from '@/boards/Swatch'
-import { readRows, useCatalog } from '@/db/catalog'
-import { typesOf } from '@/db/select'
+import { showTypeMenu } from '@/boards/typeMenu'
+import { useCatalog } from '@/db/catalog'
 import { UNTYPED } from '@/lib/colors'
 import { countText, lengthText, sizeText } from '@/lib/wording'
 import { askName, showMenu } from '@/ui/ask'
@@ -34,14 +33,7 @@ function TileControls(props: Editing & { boardId: string; name: string; entries:
   const typeName = typeId === undefined ? 'Mixed' : type.name
 
   const chooseType = () =>
-    showMenu(
-      { overline: name, title: 'Sound type' },
-      [...typesOf(readRows(), boardId), { ...UNTYPED, id: null }].map((each) => ({
-        label: each.name,
-        lead: <Swatch color={each.color} />,
-        run: () => onEdit(entries, { typeId: each.id }),
-      })),
-    )
+    showTypeMenu({ overline: name, boardId, typeId }, ({ id }) => onEdit(entries, { typeId: id }))
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { readRows, useCatalog } from '@/db/catalog'
-import { boardsOf } from '@/db/select'
+import { lastUsedBoard } from '@/db/select'
 import { useLive } from '@/playback/live'
 import { send } from '@/playback/send'
 import { noteTouch } from '@/sessions/touch'
@@ -9,7 +9,7 @@ import { isWithinReach, mirrorOf } from './mirror'
 /** After a launch no board has been open yet, so the one last used stands in. */
 function recallLastBoard() {
   if (useLive.getState().boardId !== null) return
-  const [last] = [...boardsOf(readRows())].sort((a, b) => (b.lastUsedAt ?? 0) - (a.lastUsedAt ?? 0))
+  const last = lastUsedBoard(readRows())
   if (last) useLive.setState({ boardId: last.id })
 }
 

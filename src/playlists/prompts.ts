@@ -1,11 +1,11 @@
 // The questions, menus and toasts around edits of a playlist.
 import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
-import { Swatch } from '@/boards/Swatch'
+import { showTypeMenu } from '@/boards/typeMenu'
 import { readRows, save } from '@/db/catalog'
 import { drop, patch, put } from '@/db/changes'
 import { NAME_LIMITS } from '@/db/defaults'
-import { playlistsOf, tracksOf, typeOf, typesOf } from '@/db/select'
+import { playlistsOf, tracksOf, typeOf } from '@/db/select'
 import type { Playlist } from '@/db/tables'
 import { addToPlaylist } from '@/library/adding'
 import { filesFreedBy, freedText, releaseFiles } from '@/library/release'
@@ -95,21 +95,8 @@ export function showSortMenu({ id, name }: Playlist) {
   ])
 }
 
-function showTypeMenu({ id, name, boardId, typeId }: Playlist) {
-  const types = [...typesOf(readRows(), boardId), { ...UNTYPED, id: null }]
-  showMenu(
-    { overline: name, title: 'Sound type' },
-    types.map((type) => ({
-      label: type.name,
-      detail: type.id === typeId ? 'Its type now' : undefined,
-      lead: <Swatch color={type.color} />,
-      run: () => save([patch('playlists', id, { typeId: type.id })]),
-    })),
-  )
-}
-
 export function showPlaylistMenu(playlist: Playlist) {
-  const { id, name, boardId } = playlist
+  const { id, name, boardId, typeId } = playlist
   const isFirst = playlistsOf(readRows(), boardId)[0]?.id === id
   const moveFirst = async () => {
     if (await movePlaylist(id, 0)) notify(`“${name}” is now first on its board`)
@@ -121,7 +108,10 @@ export function showPlaylistMenu(playlist: Playlist) {
       label: 'Sound type',
       detail: (typeOf(readRows(), playlist) ?? UNTYPED).name,
       glyph: 'label-outline',
-      run: () => showTypeMenu(playlist),
+      run: () =>
+        showTypeMenu({ overline: name, boardId, typeId }, (type) =>
+          save([patch('playlists', id, { typeId: type.id })]),
+        ),
     },
     { label: 'Rename', glyph: 'edit', run: () => askRename(playlist) },
     { label: 'Duplicate', glyph: 'content-copy', run: () => duplicate(playlist) },
