@@ -18,20 +18,35 @@ async function faultsOn(page) {
   })
 }
 
+/** The browser's own setting, 16 by default. */
+async function setFontSize(page, standard) {
+  const session = await page.context().newCDPSession(page)
+  await session.send('Page.setFontSizes', { fontSizes: { standard } })
+}
+
+test('text follows the browser’s font size, as far as its layout allows', async ({ page }) => {
+  await setFontSize(page, 20)
+  await page.goto('/')
+  await expect(page.getByText('Try a sample board')).toHaveCSS('font-size', `${14 * 1.25}px`)
+  await expect(page.getByText('Your boards')).toHaveCSS('font-size', `${22 * 1.2}px`)
+})
+
 // Text that is still fading in has too little contrast.
 test.use({ contextOptions: { reducedMotion: 'reduce' } })
 
-for (const [theme, width] of [
-  ['dark', 320],
-  ['light', 1180],
+for (const [theme, width, fontSize] of [
+  ['dark', 320, 16],
+  ['black', 390, 24],
+  ['light', 1180, 16],
 ]) {
-  test(`no screen has a serious axe finding: ${theme}, ${width} wide`, async ({
+  test(`no screen has a serious axe finding: ${theme}, ${width} wide, ${fontSize} px text`, async ({
     page,
     browser,
     server,
   }) => {
     test.slow()
     await page.setViewportSize({ width, height: 800 })
+    await setFontSize(page, fontSize)
     const visit = async (device, name) => expect.soft(await faultsOn(device), name).toEqual([])
     await tour({ page, browser, server, preferences: { theme }, visit })
   })

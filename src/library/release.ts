@@ -36,7 +36,9 @@ export function filesFreedBy(
 export function freedText(files: readonly AudioFile[]): string {
   if (files.length === 0) return ''
   const what = `${countText(files.length, 'audio file')} (${sizeText(storedBytes(files))})`
-  return `The app’s copy of ${what} is deleted too, as nothing else uses ${files.length === 1 ? 'it' : 'them'}.`
+  return files.length === 1
+    ? `The app’s copy of ${what} is deleted too, as nothing else uses it.`
+    : `The app’s copies of ${what} are deleted too, as nothing else uses them.`
 }
 
 /** Bytes that cannot be deleted now are swept at the next launch. */

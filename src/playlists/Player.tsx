@@ -166,14 +166,14 @@ const useStyles = themed((paint) => ({
   grow: { flex: 1, minWidth: 0 },
   wider: { flex: 1.25, minWidth: 0 },
   centred: { textAlign: 'center' },
-  levels: { flexDirection: 'row', gap: space.lg, marginTop: space.md },
+  levels: { flexDirection: 'row', gap: space.xxl, marginTop: space.md },
   pane: { width: `${PANE_SHARE * 100}%`, maxWidth: 460 },
   paneContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xl },
   cover: {
     alignSelf: 'center',
     marginBottom: space.xl,
     borderRadius: corner.sheet,
-    boxShadow: `0 18px 48px ${paint.scrim}`,
+    boxShadow: `0 14px 24px -6px ${paint.scrim}`,
   },
   spaced: { gap: space.sm, marginTop: space.sm },
 }))

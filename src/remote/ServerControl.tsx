@@ -5,6 +5,7 @@ import { Busy } from '@/ui/Blank'
 import { Problem } from '@/ui/Field'
 import { Tray } from '@/ui/Tray'
 import { openTray } from '@/ui/trays'
+import { Txt } from '@/ui/Txt'
 import { HostDetails } from './HostDetails'
 import { startServer, stopServer, useHosting } from './hosting'
 import { NetworkTrouble } from './NetworkTrouble'
@@ -17,7 +18,14 @@ function HostTray({ onClose }: { onClose: () => void }) {
   return (
     <Tray overline="Remote" title="Host this board" onClose={onClose}>
       <NetworkTrouble />
-      {hosting.status === 'on' && <HostDetails {...hosting} />}
+      {hosting.status === 'on' && (
+        <>
+          <HostDetails {...hosting} />
+          <Txt kind="meta" tone="muted">
+            Hold Server to see this again. A tap stops it.
+          </Txt>
+        </>
+      )}
       {hosting.status === 'starting' && <Busy label="Starting the server" />}
       {hosting.status === 'off' && <Problem text={hosting.problem} />}
     </Tray>

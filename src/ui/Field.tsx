@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { View, type TextInputProps } from 'react-native'
 import { recoverFocus } from '@/platform/focus'
+import { enlarged } from '@/platform/textSize'
 import { TrayAwareInput } from '@/platform/tray'
 import { GlyphButton } from './Button'
 import { Glyph } from './Glyph'
@@ -24,7 +25,7 @@ function Input({ label, style, ...rest }: InputProps) {
       selectionColor={paint.accent}
       keyboardAppearance={paint.isLight ? 'light' : 'dark'}
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-      style={[useStyles().input, style]}
+      style={enlarged([useStyles().input, style], LARGEST_TEXT_SCALE)}
       {...rest}
     />
   )
@@ -57,7 +58,7 @@ export function SearchBox(props: InputProps) {
   return (
     <View style={styles.search}>
       <Input
-        placeholder={props.label}
+        placeholder="Search"
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"

@@ -1,4 +1,5 @@
 import { Text, type TextProps } from 'react-native'
+import { enlarged } from '@/platform/textSize'
 import { themed } from './paint'
 import { LARGEST_TEXT_SCALE, LETTERING } from './tokens'
 
@@ -17,11 +18,14 @@ interface Props extends TextProps {
 
 export function Txt({ kind = 'body', tone = 'ink', lines, style, ...rest }: Props) {
   const styles = useStyles()
+  const most =
+    rest.maxFontSizeMultiplier ??
+    (kind === 'overline' ? LARGEST_OVERLINE_SCALE : LARGEST_TEXT_SCALE)
   return (
     <Text
       numberOfLines={lines}
-      maxFontSizeMultiplier={kind === 'overline' ? LARGEST_OVERLINE_SCALE : LARGEST_TEXT_SCALE}
-      style={[styles[kind], styles[tone], style]}
+      maxFontSizeMultiplier={most}
+      style={enlarged([styles[kind], styles[tone], style], most)}
       {...rest}
     />
   )

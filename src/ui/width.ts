@@ -2,6 +2,7 @@
 import { Dimensions, useWindowDimensions, type ScaledSize } from 'react-native'
 import { create } from 'zustand'
 import { within } from '@/lib/numbers'
+import { useFontScale } from '@/platform/textSize'
 import { LARGEST_TEXT_SCALE } from './tokens'
 
 type WidthClass = 'narrow' | 'middle' | 'wide'
@@ -12,7 +13,7 @@ export function useWidthClass(): WidthClass {
 }
 
 /** How much larger text is drawn, for rows of a fixed height that must grow with it. */
-export const useTextScale = () => within(useWindowDimensions().fontScale, 1, LARGEST_TEXT_SCALE)
+export const useTextScale = () => within(useFontScale(), 1, LARGEST_TEXT_SCALE)
 
 const isShort = ({ width, height }: ScaledSize) => height < 500 && width > height
 

@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useCatalog } from '@/db/catalog'
 import type { AudioFile } from '@/db/tables'
 import { countText, lengthText } from '@/lib/wording'
@@ -10,7 +10,7 @@ import { Press } from '@/ui/Press'
 import { space } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
 import { Waveform } from '@/ui/Waveform'
-import { useWidthClass } from '@/ui/width'
+import { useTextScale } from '@/ui/width'
 import { storedSound } from '../audition'
 import { AuditionButton } from '../AuditionControls'
 import { relink } from '../relinking'
@@ -31,7 +31,8 @@ interface Props {
 export const FileRow = memo(function FileRow({ file, ticked, onPress, onLongPress }: Props) {
   const styles = useStyles()
   const { gold } = usePaint()
-  const outlineWidth = useWidthClass() === 'narrow' ? 48 : 160
+  const room = useWindowDimensions().width / useTextScale()
+  const outlineWidth = room < 300 ? 0 : room < 600 ? 48 : 160
   const uses = useCatalog((catalog) => countUses(catalog, file.id))
   const { displayName, titleTag, sourceFolder, missing, waveform } = file
   const detail = [
@@ -72,7 +73,7 @@ export const FileRow = memo(function FileRow({ file, ticked, onPress, onLongPres
             {detail}
           </Txt>
         </View>
-        {!!waveform && !missing && ticked === undefined && (
+        {!!waveform && outlineWidth > 0 && !missing && ticked === undefined && (
           <Waveform waveform={waveform} color={gold} width={outlineWidth} height={22} />
         )}
         <Txt kind="mono" tone="muted" style={styles.length}>

@@ -22,4 +22,7 @@ export const formatText = ({ codec, sampleRate, channels, sizeBytes }: AudioFile
     `${sampleRate / 1000} kHz`,
     ['mono', 'stereo'][channels - 1] ?? `${channels} channels`,
     sizeText(sizeBytes),
-  ].join(' · ')
+  ]
+    // So that a line breaks only between facts.
+    .map((fact) => fact.replace(/ /g, '\u00a0'))
+    .join(' · ')
