@@ -1,4 +1,5 @@
 // The Effects button and sheet of a board on this device.
+import { useEffect } from 'react'
 import { useCatalog } from '@/db/catalog'
 import { playersOf } from '@/db/select'
 import { tileState, useLive } from '@/playback/live'
@@ -6,11 +7,13 @@ import { send } from '@/playback/send'
 import { openTray } from '@/ui/trays'
 import { EffectsButton } from './EffectsButton'
 import { EffectsTray } from './EffectsTray'
+import { prepareEveryRoom } from './placement'
 
 function BoardEffects({ boardId, onClose }: { boardId: string; onClose: () => void }) {
   const board = useCatalog(({ boards }) => boards.get(boardId))
   const players = useCatalog((catalog) => playersOf(catalog, boardId))
   const live = useLive()
+  useEffect(() => void prepareEveryRoom(), [])
   if (!board) return null
   return (
     <EffectsTray

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { WIDEST_TRAY } from '@/platform/trayShape'
 import { feel } from '@/ui/feel'
@@ -6,6 +7,7 @@ import { themed } from '@/ui/paint'
 import { Press } from '@/ui/Press'
 import { corner, space } from '@/ui/tokens'
 import { Txt } from '@/ui/Txt'
+import { useLatest } from '@/ui/useLatest'
 import { useTextScale } from '@/ui/width'
 import { EFFECT_PRESETS } from './presets'
 
@@ -19,36 +21,50 @@ interface Props {
   onChoose: (effectId: string | null) => void
 }
 
+type CellProps = (typeof CELLS)[number] & Pick<Props, 'onChoose'> & { chosen: boolean }
+
+// A room loads between renders, so a choice must not redraw them all.
+const RoomCell = memo(function RoomCell({ id, name, detail, chosen, onChoose }: CellProps) {
+  const styles = useStyles()
+  return (
+    <Press
+      role="radio"
+      label={name}
+      accessibilityHint={detail}
+      aria-checked={chosen}
+      style={[styles.cell, chosen && styles.chosen]}
+      onPress={() => {
+        feel('choose')
+        onChoose(id)
+      }}
+    >
+      <Txt kind="label" lines={1}>
+        {name}
+      </Txt>
+      <View style={styles.foot}>
+        <Txt kind="caption" tone="muted">
+          {detail}
+        </Txt>
+        {chosen && <Glyph name="check" size={14} tone="accentInk" />}
+      </View>
+    </Press>
+  )
+})
+
 /** None and every room, each with how long it rings. */
 export function RoomGrid({ chosen, onChoose }: Props) {
   const styles = useStyles()
+  const choose = useLatest(onChoose)
   const room = Math.min(useWindowDimensions().width, WIDEST_TRAY) / useTextScale()
   const columns = room < 360 ? 2 : room < 560 ? 3 : 4
   return (
     <View role="radiogroup" aria-label="Room" style={styles.grid}>
-      {CELLS.map(({ id, name, detail }) => (
-        <View key={name} style={[styles.slot, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
-          <Press
-            role="radio"
-            label={name}
-            accessibilityHint={detail}
-            aria-checked={id === chosen}
-            style={[styles.cell, id === chosen && styles.chosen]}
-            onPress={() => {
-              feel('choose')
-              onChoose(id)
-            }}
-          >
-            <Txt kind="label" lines={1}>
-              {name}
-            </Txt>
-            <View style={styles.foot}>
-              <Txt kind="caption" tone="muted">
-                {detail}
-              </Txt>
-              {id === chosen && <Glyph name="check" size={14} tone="accentInk" />}
-            </View>
-          </Press>
+      {CELLS.map((cell) => (
+        <View
+          key={cell.name}
+          style={[styles.slot, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+        >
+          <RoomCell {...cell} chosen={cell.id === chosen} onChoose={choose} />
         </View>
       ))}
     </View>

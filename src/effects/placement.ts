@@ -7,7 +7,7 @@ import { playersOf } from '@/db/select'
 import type { Playlist, SoundPlayer } from '@/db/tables'
 import { playRefused, useLive } from '@/playback/live'
 import { IMPULSES } from './impulses'
-import { presetOf, roomName } from './presets'
+import { EFFECT_PRESETS, presetOf, roomName } from './presets'
 import { shareRooms } from './sharing'
 
 type Owner = SoundPlayer | Playlist
@@ -78,15 +78,23 @@ export function followRooms() {
   })
 }
 
+/** A failure is told when the room is used, which tries again. */
+const prepareQuietly = (room: RoomChoice | null) =>
+  room &&
+  soundEngine()
+    .effects.prepare(room)
+    .catch(() => {})
+
 /** Loads the rooms of the open board's tiles, so that a first tap is already in its room. */
 export function prepareTileRooms() {
-  for (const room of playersOf(readRows(), useLive.getState().boardId ?? '').map(ownRoom)) {
-    // A failure is told when the tile plays, which tries again.
-    if (room)
-      soundEngine()
-        .effects.prepare(room)
-        .catch(() => {})
+  for (const player of playersOf(readRows(), useLive.getState().boardId ?? '')) {
+    void prepareQuietly(ownRoom(player))
   }
+}
+
+/** For while rooms are on offer. One at a time, which leaves the decoder free for a tap. */
+export async function prepareEveryRoom() {
+  for (const { id } of EFFECT_PRESETS) await prepareQuietly(choiceOf(id, 0))
 }
 
 /**
