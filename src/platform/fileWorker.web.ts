@@ -29,6 +29,8 @@ interface Writer {
   close(): void
 }
 
+type Take = (bytes: Piece) => Promise<void>
+
 type WritableHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<Writer> }
 
 /** The browser's own hash is several times faster, but takes a file only in one piece. */
@@ -80,40 +82,42 @@ async function* inflatedPiecesOf(file: Blob, claimedSize: number) {
 }
 
 /** Each of these passes every byte to `take`, and resolves to their SHA-256. */
-async function inOnePiece(file: Blob, take: (bytes: Piece) => void) {
+async function inOnePiece(file: Blob, take: Take) {
   const bytes = new Uint8Array(await file.arrayBuffer())
-  take(bytes)
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes))
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('')
+  const [digest] = await Promise.all([crypto.subtle.digest('SHA-256', bytes), take(bytes)])
+  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('')
 }
 
-async function inPieces(pieces: AsyncIterable<Piece>, take: (bytes: Piece) => void) {
+async function inPieces(pieces: AsyncIterable<Piece>, take: Take) {
   const hasher = await createSHA256()
   for await (const bytes of pieces) {
     if (stopped) throw new Error('The copy was stopped.')
-    take(bytes)
+    await take(bytes)
     hasher.update(bytes)
   }
   return hasher.digest()
 }
 
-function readThrough({ file, inflatesTo }: CopyOrder, take: (bytes: Piece) => void) {
+function readThrough({ file, inflatesTo }: CopyOrder, take: Take) {
   if (inflatesTo !== undefined) return inPieces(inflatedPiecesOf(file, inflatesTo), take)
   return file.size > LARGEST_IN_ONE_PIECE ? inPieces(piecesOf(file), take) : inOnePiece(file, take)
 }
 
 async function copy(order: CopyOrder): Promise<Copied> {
   const crc = order.withCrc ? await createCRC32() : undefined
-  const writer = order.name === undefined ? undefined : await openWriter(order.name)
+  // The copy is opened while the first bytes are read. A failure is met at the first write.
+  const opening = order.name === undefined ? undefined : openWriter(order.name)
+  opening?.catch(() => {})
   let size = 0
   let reported = 0
-  const hash = await readThrough(order, (bytes) => {
+  const hash = await readThrough(order, async (bytes) => {
+    const writer = await opening
     // A private window reports a full disk by the count alone.
     if (writer && writer.write(bytes) !== bytes.length) throw new Error('The disk is full.')
     crc?.update(bytes)
     size += bytes.length
     if (size - reported >= PIECE) report({ done: (reported = size) })
-  }).finally(() => writer?.close())
+  }).finally(async () => (await opening)?.close())
   return { hash, size, crc32: crc && parseInt(crc.digest(), 16) }
 }
 

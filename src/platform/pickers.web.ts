@@ -1,18 +1,11 @@
-// The browser's pickers, which open only in answer to a press.
-import { getDocumentAsync } from 'expo-document-picker'
+// The browser's pickers, which open only in answer to a press. Not expo-document-picker's, which
+// spends half a millisecond on an address for each file.
 import { isSystemFolder, type SourceFile } from './fileTypes'
 import { sourceOf } from './sourceFiles.web'
 
-export async function pickFiles(multiple: boolean): Promise<SourceFile[] | null> {
-  const { assets } = await getDocumentAsync({ multiple, base64: false })
-  if (!assets) return null
-  assets.forEach(({ uri }) => URL.revokeObjectURL(uri))
-  return assets.flatMap(({ file }) => (file ? [sourceOf(file)] : []))
-}
-
-export async function pickFolder(): Promise<SourceFile[] | null> {
+async function pick(kind: Partial<HTMLInputElement>): Promise<SourceFile[] | null> {
   const input = document.createElement('input')
-  Object.assign(input, { type: 'file', webkitdirectory: true, hidden: true })
+  Object.assign(input, { type: 'file', hidden: true }, kind)
   document.body.append(input)
   const picked = await new Promise<boolean>((resolve) => {
     input.onchange = () => resolve(true)
@@ -23,6 +16,10 @@ export async function pickFolder(): Promise<SourceFile[] | null> {
   if (!picked) return null
   return Array.from(input.files ?? []).flatMap((file) => {
     const folders = file.webkitRelativePath.split('/').slice(0, -1)
-    return folders.slice(1).some(isSystemFolder) ? [] : [sourceOf(file, folders.join('/'))]
+    return folders.slice(1).some(isSystemFolder) ? [] : [sourceOf(file, folders.join('/') || null)]
   })
 }
+
+export const pickFiles = (multiple: boolean) => pick({ multiple })
+
+export const pickFolder = () => pick({ webkitdirectory: true })
