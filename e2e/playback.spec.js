@@ -66,6 +66,20 @@ test('acceptance check 11: a missing file greys its tile, plays nothing, and can
   await expectLevel(page, 550, 0.2 * GAIN)
 })
 
+test('a long file that goes while it plays is marked missing, with no error', async ({ page }) => {
+  const world = createWorld()
+  const file = world.file('Storm', tone(440, 70, 0.2), { waveform: '' })
+  const { boardId } = world.player(world.board(), file, { loop: true })
+  await seed(page, world, `/board/${boardId}`)
+  await button(page, 'Play Storm').click()
+  await expectLevel(page, 440, 0.2 * GAIN)
+
+  await deleteStoredFile(page, file.localUri)
+  await expect(button(page, 'Relink Storm')).toBeVisible()
+  await expect(page.getByText('Nothing playing')).toBeVisible()
+  expect(await page.getByText('could not be played').count()).toBe(0)
+})
+
 test('32 tones are each found in the mix, and Stop all ends them without a click', async ({
   page,
 }) => {
