@@ -24,7 +24,7 @@ await build({
 })
 
 await whenChanged('dist/.built', [...CONFIG, ...SOURCE], () => {
-  run('npx expo export --platform web --output-dir dist/web', {
+  run('expo export --platform web --output-dir dist/web', {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
   })
