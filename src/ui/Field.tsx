@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { View, type TextInputProps } from 'react-native'
+import { tint } from '@/lib/colors'
 import { recoverFocus } from '@/platform/focus'
 import { enlarged } from '@/platform/textSize'
 import { TrayAwareInput } from '@/platform/tray'
@@ -89,7 +90,8 @@ const useStyles = themed((paint) => ({
     paddingHorizontal: space.md,
     borderRadius: corner.row,
     borderWidth: 1,
-    borderColor: paint.fillStrong,
+    // In true black the edge is all that shows of an empty field.
+    borderColor: tint(paint.muted, 0.5),
     backgroundColor: paint.well,
     color: paint.ink,
     fontFamily: FACES.medium,
