@@ -29,5 +29,8 @@ export function arrangePage(folder) {
     .replace('<title>', `${worker}<title>`)
     .replace(script('__common'), '')
     .replace('</body>', `${script('__common')}${script('entry')}${fonts.join('')}</body>`)
+    // Scripts take longer to read than fonts, but the browser would fetch the fonts first.
+    .replaceAll(' defer>', ' defer fetchpriority="high">')
+    .replaceAll(' as="font"', ' as="font" fetchpriority="low"')
   writeFileSync(file, page)
 }

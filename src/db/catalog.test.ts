@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import fc from 'fast-check'
 import { appendPlayers, builtInTypes, newBoard } from '@/boards/rows'
 import { appendTracks, newPlaylist } from '@/playlists/rows'
@@ -92,6 +95,22 @@ test('a plan that fails part-way stores nothing and is reported', async () => {
   expect(failures).toHaveLength(1)
   expect(readRows()).toEqual(before)
   expect(await inTurn(readCatalog)).toEqual(before)
+})
+
+test('a file in use cannot be dropped, at the first launch or a later one', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'catalog-'))
+  sqliteDouble.path = join(folder, 'soundboard.db')
+  try {
+    for (const launches of [1, 2]) {
+      await openCatalog()
+      await furnishedBoard()
+      expect(readRows().boards.size).toBe(launches)
+      expect(await save([drop('audioFiles', [...readRows().audioFiles.keys()])])).toBe(false)
+    }
+  } finally {
+    sqliteDouble.path = ':memory:'
+    rmSync(folder, { recursive: true })
+  }
 })
 
 test('a burst of adjustments shows at once and stores the last', async () => {

@@ -43,16 +43,17 @@ export async function connect<Rows>(read: (orm: Orm) => Promise<Rows>): Promise<
   const orm = drizzle(async (source, params: SQLiteBindValue[], method) => ({
     rows: await execute(sqlite, source, params, method),
   }))
+  // Grouping thousands of plays would otherwise go through a temporary file.
+  const tuned = sqlite.execAsync('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY')
   const version = checkedVersion(
     async (source) => (await execute(sqlite, source, [], 'get')) as number[],
   )
   // Read beside the check, so that SQLite never idles. It is thrown away if the format is old.
   const rows = read(orm)
-  await Promise.allSettled([version, rows])
+  await Promise.allSettled([tuned, version, rows])
   try {
     await migrate(sqlite, await version)
-    // Grouping thousands of plays would otherwise go through a temporary file.
-    await sqlite.execAsync('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY')
+    await tuned
   } catch (error) {
     await sqlite.closeAsync()
     throw error

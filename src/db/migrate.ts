@@ -38,8 +38,11 @@ export async function checkedVersion(ask: (source: string) => Promise<number[]>)
 export async function migrate(sqlite: SQLiteDatabase, found: number): Promise<void> {
   for (const [index, step] of steps.entries()) {
     if (index < found) continue
+    // A step that rebuilds a table would otherwise delete the rows that point to it.
+    await sqlite.execAsync('PRAGMA foreign_keys = OFF')
     await sqlite.withTransactionAsync(() =>
       sqlite.execAsync(`${step};\nPRAGMA user_version = ${index + 1}`),
     )
+    await sqlite.execAsync('PRAGMA foreign_keys = ON')
   }
 }

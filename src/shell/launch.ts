@@ -10,7 +10,6 @@ import { startSystemSession } from '@/playback/systemSession'
 import { startSessions } from '@/sessions/start'
 import { applyPreferences } from '@/settings/apply'
 import { notifyProblem } from '@/ui/notices'
-import { loadTypefaces } from '@/ui/typefaces'
 import { openData, useLaunch } from './opening'
 
 export async function launch() {
@@ -19,7 +18,7 @@ export async function launch() {
   soundEngine()
   // Nothing below this may run on data that did not open: clean-up would take it for empty.
   try {
-    await Promise.all([openData(), loadTypefaces()])
+    await openData()
   } catch (error) {
     return useLaunch.setState({ step: 'failed', error }, true)
   }
