@@ -154,3 +154,42 @@ test('the sample board can be heard at once', async ({ page }) => {
   expect(rms(heard)).toBeGreaterThan(0.01)
   await expect(page.getByRole('slider')).toHaveCount(8)
 })
+
+test('a tile’s progress keeps its place under another screen, and holds while paused', async ({
+  page,
+}) => {
+  const SECONDS = 50
+  await page.addInitScript(() => {
+    window.mediaKeys = {}
+    MediaSession.prototype.setActionHandler = (key, run) => (window.mediaKeys[key] = run)
+  })
+  const world = createWorld()
+  const board = world.board()
+  world.player(board, world.file('Rain', tone(440, SECONDS)), { loop: true })
+  await seed(page, world, `/board/${board.id}`)
+  await button(page, 'Play Rain').click()
+  const tile = button(page, 'Stop Rain').first().locator('..')
+  const read = () =>
+    tile.evaluate((face, seconds) => {
+      const wave = face.querySelector('svg').getBoundingClientRect()
+      const veil = face.querySelector('svg + div').getBoundingClientRect()
+      const clock = seconds - face.textContent.match(/−0:(\d+)/)[1]
+      return { clock, shown: ((veil.x - wave.x) / wave.width) * seconds }
+    }, SECONDS)
+
+  await button(page, 'Edit Rain').click()
+  await page.waitForTimeout(4000)
+  await page.goBack()
+  await expect(tile).toBeVisible()
+  await expect(async () => {
+    const { clock, shown } = await read()
+    expect(Math.abs(shown - clock)).toBeLessThan(2)
+  }).toPass({ timeout: 5000 })
+
+  await page.evaluate(() => window.mediaKeys.pause())
+  await expect(button(page, 'Resume')).toBeVisible()
+  await page.waitForTimeout(300)
+  const { shown } = await read()
+  await page.waitForTimeout(500)
+  expect((await read()).shown).toBeCloseTo(shown, 1)
+})

@@ -2,7 +2,7 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { clockText } from '@/lib/wording'
-import { MovingView, slideOut } from '@/platform/moving'
+import { SlideOut } from '@/platform/slide'
 import { useTick } from '@/ui/useTick'
 
 export interface Progress {
@@ -19,23 +19,8 @@ interface Props extends Progress {
 /** Dims the waveform, and slides off it as the sound plays. Key it to restart it. */
 export function Veil(props: Props & { loop: boolean; color: string }) {
   const [startMs] = useState(props.readPositionMs)
-  return (
-    <MovingView
-      style={[
-        styles.veil,
-        slideOut,
-        {
-          backgroundColor: props.color,
-          animationDuration: `${props.durationMs}ms`,
-          animationDelay: `${-Math.round(startMs)}ms`,
-          animationTimingFunction: 'linear',
-          animationFillMode: 'both',
-          animationIterationCount: props.loop ? 'infinite' : 1,
-          animationPlayState: props.paused ? 'paused' : 'running',
-        },
-      ]}
-    />
-  )
+  const style = [styles.veil, { backgroundColor: props.color }]
+  return <SlideOut {...props} startMs={startMs} style={style} />
 }
 
 export function TimeLeft({ durationMs, paused, readPositionMs }: Props) {
