@@ -4,7 +4,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
 import { View } from 'react-native'
-import { TouchRoot } from '@/platform/touchRoot'
+import { prepareGestures, TouchRoot } from '@/platform/touchRoot'
 import { noteTouch } from '@/sessions/touch'
 import { PACE, useCalm } from '@/ui/motion'
 import { Notices } from '@/ui/notices'
@@ -60,6 +60,10 @@ export function AppShell() {
     const { step } = useLaunch.getState()
     if (step === 'opening' || step === 'waiting') void launch().then(SplashScreen.hide)
   }, [])
+
+  useEffect(() => {
+    if (state.step === 'ready') prepareGestures()
+  }, [state.step])
 
   return (
     <TouchRoot style={styles.root}>
